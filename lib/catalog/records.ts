@@ -33,6 +33,8 @@ const tagSchema = z.object({
     childId: id,
     source: z.enum(['manual', 'suggestion']),
     createdAt: instant,
+    /** Its photo got down to this one tag by losing another, perhaps before it had any face. */
+    leftAlone: z.literal(true).optional(),
 });
 
 /** Its embedding is stored apart, and read when matching needs it. */
@@ -49,7 +51,7 @@ const faceSchema = z.object({
     matchable: z.boolean(),
     /** The child it is linked to, by an accepted suggestion or by being named. */
     childId: id.nullable(),
-    /** She removed it as a reference, or its photo got down to one tag by losing another. */
+    /** She removed it as a reference. */
     barredAsReference: z.boolean(),
 });
 

@@ -1,0 +1,44 @@
+import type { Face, PhotoEntry } from '@/lib/catalog/records';
+import { patchFaces } from '@/lib/catalog/rules/edits';
+import { isPairRejected } from '@/lib/catalog/rules/review';
+
+export interface Reference {
+    childId: string;
+    face: Face;
+}
+
+/** The faces of this photo that teach the app what a child looks like; at most one a child. */
+export function referencesOf(entry: PhotoEntry): Reference[] {
+    const references: Reference[] = [];
+    for (const face of entry.faces) {
+        if (!face.matchable || face.barredAsReference) continue;
+        const childId = face.childId ?? impliedChildId(entry, face);
+        if (childId) references.push({ childId, face });
+    }
+    return references;
+}
+
+/** The face stops being a reference, and the photo keeps its tag. */
+export function removeReference(entry: PhotoEntry, faceId: string): PhotoEntry {
+    return setBarred(entry, faceId, true);
+}
+
+/** Undoes `removeReference`. */
+export function restoreReference(entry: PhotoEntry, faceId: string): PhotoEntry {
+    return setBarred(entry, faceId, false);
+}
+
+/** With one face and one tag, the face is taken to be that child's. */
+function impliedChildId(entry: PhotoEntry, face: Face): string | undefined {
+    const tag = entry.tags[0];
+    if (!tag || entry.tags.length > 1 || entry.faces.length > 1 || tag.leftAlone) return undefined;
+    return isPairRejected(entry, face.id, tag.childId) ? undefined : tag.childId;
+}
+
+function setBarred(entry: PhotoEntry, faceId: string, barredAsReference: boolean): PhotoEntry {
+    return patchFaces(
+        entry,
+        (face) => face.id === faceId && face.barredAsReference !== barredAsReference,
+        { barredAsReference }
+    );
+}

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { Fragment, useMemo, useState } from 'react';
+import { palettes } from '@/theme/colors';
+import { useColors } from '@/theme/use-colors';
+import type { Routes } from '@/types/navigation';
+import type { Services } from './services';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const BLACK_SCREENS: (string | undefined)[] = ['Camera', 'Viewer'] satisfies (keyof Routes)[];
+
+export function Navigator({
+    screenOptions,
+    ScreenFrame = Fragment,
+}: Pick<Services, 'screenOptions' | 'ScreenFrame'>) {
+    const [isOnBlack, setIsOnBlack] = useState(true);
+    return (
+        <NavigationContainer
+            theme={useNavigationTheme()}
+            documentTitle={{ enabled: false }}
+            onStateChange={(state) =>
+                setIsOnBlack(BLACK_SCREENS.includes(state?.routes[state.index]?.name))
+            }
+        >
+            <StatusBar style={isOnBlack ? 'light' : 'auto'} />
+            <Stack.Navigator
+                screenOptions={{ headerShown: false, ...screenOptions }}
+                screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+            ></Stack.Navigator>
+        </NavigationContainer>
+    );
+}
+
+function useNavigationTheme() {
+    const colors = useColors();
+    return useMemo(
+        () => ({
+            ...DefaultTheme,
+            dark: colors === palettes.dark,
+            colors: { ...DefaultTheme.colors, background: colors.surface, card: colors.surface },
+        }),
+        [colors]
+    );
+}

@@ -1,0 +1,22 @@
+import { randomUUID } from 'expo-crypto';
+import { type PropsWithChildren, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CatalogProvider } from '@/hooks/use-catalog';
+import { openCatalog } from '@/lib/catalog/open-catalog';
+import { PhoneLanguage } from './phone-language';
+import type { Services } from './services';
+
+export function Providers({ services, children }: PropsWithChildren<{ services: Services }>) {
+    const { files, thumbnailer } = services;
+    const [catalog] = useState(() => openCatalog({ files, thumbnailer, newId: randomUUID }));
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider>
+                <PhoneLanguage>
+                    <CatalogProvider value={catalog}>{children}</CatalogProvider>
+                </PhoneLanguage>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}

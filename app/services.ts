@@ -1,0 +1,14 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { Thumbnailer } from '@/lib/catalog/catalog';
+import type { Files } from '@/lib/catalog/files';
+
+/** Whatever differs between a phone and a browser. Each entry point builds its own. */
+export interface Services {
+    files: Files;
+    thumbnailer: Thumbnailer;
+    /** Added to every screen's options. */
+    screenOptions?: NativeStackNavigationOptions;
+    /** Wraps every screen. */
+    ScreenFrame?: ComponentType<PropsWithChildren>;
+}

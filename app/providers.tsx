@@ -3,6 +3,7 @@ import { type PropsWithChildren, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CatalogProvider } from '@/hooks/use-catalog';
+import { OpenSystemSettingsProvider } from '@/hooks/use-open-system-settings';
 import { openCatalog } from '@/lib/catalog/open-catalog';
 import { PhoneLanguage } from './phone-language';
 import type { Services } from './services';
@@ -14,7 +15,11 @@ export function Providers({ services, children }: PropsWithChildren<{ services: 
         <GestureHandlerRootView>
             <SafeAreaProvider>
                 <PhoneLanguage>
-                    <CatalogProvider value={catalog}>{children}</CatalogProvider>
+                    <CatalogProvider value={catalog}>
+                        <OpenSystemSettingsProvider value={services.openSystemSettings}>
+                            {children}
+                        </OpenSystemSettingsProvider>
+                    </CatalogProvider>
                 </PhoneLanguage>
             </SafeAreaProvider>
         </GestureHandlerRootView>

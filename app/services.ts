@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { OpenSystemSettings } from '@/hooks/use-open-system-settings';
 import type { Thumbnailer } from '@/lib/catalog/catalog';
 import type { Files } from '@/lib/catalog/files';
 
@@ -7,6 +8,7 @@ import type { Files } from '@/lib/catalog/files';
 export interface Services {
     files: Files;
     thumbnailer: Thumbnailer;
+    openSystemSettings: OpenSystemSettings;
     /** Added to every screen's options. */
     screenOptions?: NativeStackNavigationOptions;
     /** Wraps every screen. */

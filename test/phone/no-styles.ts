@@ -1,0 +1,2 @@
+// Metro compiles the stylesheet; Jest has nothing to do with it.
+export {};

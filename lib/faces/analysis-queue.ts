@@ -10,9 +10,14 @@ const MAX_ATTEMPTS = 2;
 /** No analysis starts this soon after a capture, so that a burst has the phone to itself. */
 export const PAUSE_AFTER_CAPTURE_MS = 1200;
 
+interface QueueStatus {
+    /** Why the waiting photos are not being analysed. */
+    obstacle?: 'modelsFailed' | SaveError['reason'];
+}
+
 export interface AnalysisQueue {
-    readonly status: StoreApi<{ haveModelsFailed: boolean }>;
-    /** It starts paused. Resuming also tries again to load models that have failed. */
+    readonly status: StoreApi<QueueStatus>;
+    /** It starts paused. Resuming also tries again after an obstacle. */
     resume(): void;
     /** The photo under way still finishes. */
     pause(): void;
@@ -31,7 +36,7 @@ interface QueueOptions {
  * restart loses nothing.
  */
 export function createAnalysisQueue({ catalog, engine }: QueueOptions): AnalysisQueue {
-    const status = createStore(() => ({ haveModelsFailed: false }));
+    const status = createStore<QueueStatus>(() => ({}));
     let isPaused = true;
     let areRetriesQueued = false;
     let areModelsLoaded = false;
@@ -51,13 +56,27 @@ export function createAnalysisQueue({ catalog, engine }: QueueOptions): Analysis
     async function step(): Promise<'more' | 'done'> {
         await catalog.loaded;
         if (isPaused || catalog.status() !== 'ready') return 'done';
+        if (status.getState().obstacle === 'modelsFailed') return 'done';
+        status.setState({ obstacle: undefined });
+        try {
+            return await advance();
+        } catch (error) {
+            status.setState({ obstacle: error instanceof SaveError ? error.reason : 'failed' });
+            throw error;
+        }
+    }
+
+    async function advance(): Promise<'more' | 'done'> {
+        if (!areRetriesQueued) {
+            await queueRetries();
+            return 'more';
+        }
         const photo = catalog.newest('analysisPending')?.photo;
-        if (!areRetriesQueued) await queueRetries();
-        else if (!photo || status.getState().haveModelsFailed) return 'done';
-        // Both its attempts began and never ended: it may be what kills the app.
-        else if (photo.analysisAttempts >= MAX_ATTEMPTS) await markFailed(photo);
-        else if (!areModelsLoaded) await loadModels();
-        else await analyse(photo);
+        if (!photo) return 'done';
+        // Its last attempt began and never ended: it may be what kills the app.
+        if (photo.analysisAttempts >= MAX_ATTEMPTS) await markFailed(photo);
+        else if (areModelsLoaded) await analyse(photo);
+        else await loadModels();
         return 'more';
     }
 
@@ -75,7 +94,7 @@ export function createAnalysisQueue({ catalog, engine }: QueueOptions): Analysis
             await engine.prepare();
             areModelsLoaded = true;
         } catch {
-            status.setState({ haveModelsFailed: true });
+            status.setState({ obstacle: 'modelsFailed' });
         }
     }
 
@@ -111,7 +130,7 @@ export function createAnalysisQueue({ catalog, engine }: QueueOptions): Analysis
         status,
         resume() {
             isPaused = false;
-            status.setState({ haveModelsFailed: false });
+            status.setState({ obstacle: undefined });
             job.wake();
         },
         pause() {

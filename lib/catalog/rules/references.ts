@@ -20,12 +20,9 @@ export function referencesOf(entry: PhotoEntry): Reference[] {
 
 /** The face stops being a reference, and the photo keeps its tag. */
 export function removeReference(entry: PhotoEntry, faceId: string): PhotoEntry {
-    return setBarred(entry, faceId, true);
-}
-
-/** Undoes `removeReference`. */
-export function restoreReference(entry: PhotoEntry, faceId: string): PhotoEntry {
-    return setBarred(entry, faceId, false);
+    return patchFaces(entry, (face) => face.id === faceId && !face.barredAsReference, {
+        barredAsReference: true,
+    });
 }
 
 /** With one face and one tag, the face is taken to be that child's. */
@@ -33,12 +30,4 @@ function impliedChildId(entry: PhotoEntry, face: Face): string | undefined {
     const tag = entry.tags[0];
     if (!tag || entry.tags.length > 1 || entry.faces.length > 1 || tag.leftAlone) return undefined;
     return isPairRejected(entry, face.id, tag.childId) ? undefined : tag.childId;
-}
-
-function setBarred(entry: PhotoEntry, faceId: string, barredAsReference: boolean): PhotoEntry {
-    return patchFaces(
-        entry,
-        (face) => face.id === faceId && face.barredAsReference !== barredAsReference,
-        { barredAsReference }
-    );
 }

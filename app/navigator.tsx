@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, useMemo, useState } from 'react';
+import { SuggestionsScreen } from '@/lib/suggestions/screens/suggestions-screen';
 import { palettes } from '@/theme/colors';
 import { useColors } from '@/theme/use-colors';
 import type { Routes } from '@/types/navigation';
@@ -28,7 +29,9 @@ export function Navigator({
             <Stack.Navigator
                 screenOptions={{ headerShown: false, ...screenOptions }}
                 screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
-            ></Stack.Navigator>
+            >
+                <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+            </Stack.Navigator>
         </NavigationContainer>
     );
 }

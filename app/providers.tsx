@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CatalogProvider } from '@/hooks/use-catalog';
 import { OpenSystemSettingsProvider } from '@/hooks/use-open-system-settings';
 import { openCatalog } from '@/lib/catalog/open-catalog';
+import { SuggestionsProvider } from '@/lib/suggestions/components/suggestions-provider';
 import { PhoneLanguage } from './phone-language';
 import type { Services } from './services';
 
@@ -17,7 +18,9 @@ export function Providers({ services, children }: PropsWithChildren<{ services: 
                 <PhoneLanguage>
                     <CatalogProvider value={catalog}>
                         <OpenSystemSettingsProvider value={services.openSystemSettings}>
-                            {children}
+                            <SuggestionsProvider engine={services.faceEngine}>
+                                {children}
+                            </SuggestionsProvider>
                         </OpenSystemSettingsProvider>
                     </CatalogProvider>
                 </PhoneLanguage>

@@ -3,11 +3,13 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { OpenSystemSettings } from '@/hooks/use-open-system-settings';
 import type { Thumbnailer } from '@/lib/catalog/catalog';
 import type { Files } from '@/lib/catalog/files';
+import type { FaceEngine } from '@/lib/faces/face-engine';
 
 /** Whatever differs between a phone and a browser. Each entry point builds its own. */
 export interface Services {
     files: Files;
     thumbnailer: Thumbnailer;
+    faceEngine: FaceEngine;
     openSystemSettings: OpenSystemSettings;
     /** Added to every screen's options. */
     screenOptions?: NativeStackNavigationOptions;

@@ -10,11 +10,11 @@ import { PhoneLanguage } from './phone-language';
 import type { Services } from './services';
 
 export function Providers({ services, children }: PropsWithChildren<{ services: Services }>) {
-    const { files, thumbnailer } = services;
+    const { files, thumbnailer, SafeArea = SafeAreaProvider } = services;
     const [catalog] = useState(() => openCatalog({ files, thumbnailer, newId: randomUUID }));
     return (
         <GestureHandlerRootView>
-            <SafeAreaProvider>
+            <SafeArea>
                 <PhoneLanguage>
                     <CatalogProvider value={catalog}>
                         <OpenSystemSettingsProvider value={services.openSystemSettings}>
@@ -24,7 +24,7 @@ export function Providers({ services, children }: PropsWithChildren<{ services: 
                         </OpenSystemSettingsProvider>
                     </CatalogProvider>
                 </PhoneLanguage>
-            </SafeAreaProvider>
+            </SafeArea>
         </GestureHandlerRootView>
     );
 }

@@ -11,6 +11,8 @@ export interface Services {
     thumbnailer: Thumbnailer;
     faceEngine: FaceEngine;
     openSystemSettings: OpenSystemSettings;
+    /** Provides the safe-area insets, in place of the system's. */
+    SafeArea?: ComponentType<PropsWithChildren>;
     /** Added to every screen's options. */
     screenOptions?: NativeStackNavigationOptions;
     /** Wraps every screen. */

@@ -1,0 +1,21 @@
+import { createFaceEngine } from '@/lib/faces/create-face-engine';
+import { openPage } from './open-page';
+import { withFailingModels } from './stand-ins/failing-models';
+import { browserFiles } from './stand-ins/files';
+import { createBrowserImageOperations } from './stand-ins/image-operations';
+import { browserModelRunner } from './stand-ins/model-runner';
+import { NotchedSafeArea } from './stand-ins/safe-area';
+import { ScreenFrame, screenOptions } from './stand-ins/screen-frame';
+import { openStandInSettings } from './stand-ins/system-settings';
+
+const images = createBrowserImageOperations(browserFiles);
+
+openPage({
+    files: browserFiles,
+    thumbnailer: images,
+    faceEngine: withFailingModels(createFaceEngine({ models: browserModelRunner, images })),
+    openSystemSettings: openStandInSettings,
+    SafeArea: NotchedSafeArea,
+    screenOptions,
+    ScreenFrame,
+});

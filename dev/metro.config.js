@@ -1,0 +1,16 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const root = path.dirname(__dirname);
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [root];
+config.resolver.assetExts.push('tflite');
+
+module.exports = withNativeWind(config, {
+    input: path.join(root, 'global.css'),
+    configPath: path.join(root, 'tailwind.config.ts'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,36 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+/** The state of the simulated phone. The panel and the tests set it, and the stand-ins obey it. */
+export interface Switches {
+    cameraPermission: 'granted' | 'undetermined' | 'denied';
+    noCamera: boolean;
+    /** Captures reject. */
+    cameraFails: boolean;
+    /** Captures do not settle. */
+    cameraHangs: boolean;
+    exportDenied: boolean;
+    lowStorage: boolean;
+    /** Writes are cut short, and reject. */
+    fullStorage: boolean;
+    offline: boolean;
+    /** The face models do not load. */
+    modelsFail: boolean;
+}
+
+export const useSwitches = create<Switches>()(
+    persist(
+        (): Switches => ({
+            cameraPermission: 'granted',
+            noCamera: false,
+            cameraFails: false,
+            cameraHangs: false,
+            exportDenied: false,
+            lowStorage: false,
+            fullStorage: false,
+            offline: false,
+            modelsFail: false,
+        }),
+        { name: 'dev-switches' }
+    )
+);

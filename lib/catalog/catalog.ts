@@ -75,6 +75,8 @@ export interface CatalogReader {
     totalBytes(): number;
     /** How many damaged record files are kept aside. */
     damagedFileCount(): number;
+    /** Days left out, and left untouched, because the disk would not read them at this launch. */
+    unreadableDayCount(): number;
     /** The absolute URI of a record's `fileUri` or `cropUri`. */
     resolve(storedUri: string): string;
     /** Absolute; undefined while the thumbnail is being made, or if it cannot be. */

@@ -1,4 +1,7 @@
-/** The app's private storage. Every URI is absolute, and a folder's ends with a slash. */
+/**
+ * The app's private storage. Every URI is absolute, and a folder's ends with a slash. A file's name
+ * has an extension, and a folder's has no dot.
+ */
 export interface Files {
     /** Kept until the app is removed. It may differ from one launch to the next. */
     readonly documentFolder: string;

@@ -8,3 +8,15 @@ export type UsageEvent =
     | { name: 'photos_shared'; count: number }
     | { name: 'photos_exported'; count: number }
     | { name: 'photos_deleted'; count: number };
+
+/** Picks each prop by name, so that whatever else a caller's object holds stays behind. */
+export function propsOf(event: UsageEvent): Record<string, string> {
+    switch (event.name) {
+        case 'app_opened':
+            return {};
+        case 'photo_captured':
+            return { facing: event.facing };
+        default:
+            return { count: String(event.count) };
+    }
+}

@@ -1,0 +1,45 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { View } from 'react-native';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { useCatalogValue } from '@/hooks/use-catalog';
+import { useI18n } from '@/hooks/use-i18n';
+import type { PhotoFilter } from '@/lib/catalog/catalog';
+import { useColors } from '@/theme/use-colors';
+import { type Columns, type DensityStep, stepColumns } from '../utils/density';
+
+const STEPS = [
+    { step: 'smaller', icon: ZoomOut },
+    { step: 'larger', icon: ZoomIn },
+] as const;
+
+interface Props {
+    filter: PhotoFilter;
+    columns: Columns;
+    onStep(step: DensityStep): void;
+}
+
+/** The photo count, and the pinch as two buttons, for one hand or a screen reader. */
+export function GridSummary({ filter, columns, onStep }: Props) {
+    const { t } = useI18n();
+    const { muted } = useColors();
+    const count = useCatalogValue((catalog) => catalog.count(filter));
+    return (
+        <View className="flex-row items-center pl-4 pr-[5px]">
+            <Text variant="subhead" tone="muted" className="flex-1">
+                {t('library.photoCount', { count })}
+            </Text>
+            {STEPS.map(({ step, icon }) => (
+                <IconButton
+                    key={step}
+                    icon={icon}
+                    color={muted}
+                    label={t(`library.${step}`, { columns })}
+                    disabled={stepColumns(columns, step) === undefined}
+                    onPress={() => onStep(step)}
+                />
+            ))}
+        </View>
+    );
+}

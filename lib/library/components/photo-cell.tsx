@@ -1,0 +1,86 @@
+import Tag from 'lucide-react-native/icons/tag';
+import { memo } from 'react';
+import { Pressable, View } from 'react-native';
+import { PhotoThumbnail } from '@/components/photo-thumbnail';
+import { Text } from '@/components/text';
+import { useCatalogValue } from '@/hooks/use-catalog';
+import { useI18n } from '@/hooks/use-i18n';
+import { useSelection, useSelectionStore } from '../hooks/use-selection';
+import { SelectionTick } from './selection-tick';
+
+interface Props {
+    photoId: string;
+    /** The capture day, formatted. */
+    date: string;
+    isCompact: boolean;
+    onPress(photoId: string): void;
+}
+
+export const PhotoCell = memo(function PhotoCell({ photoId, date, isCompact, onPress }: Props) {
+    const { t, formatTime } = useI18n();
+    const selection = useSelectionStore();
+    /** Undefined outside selection mode. */
+    const isSelected = useSelection(({ isActive, photoIds }) =>
+        isActive ? photoIds.has(photoId) : undefined
+    );
+    const entry = useCatalogValue((catalog) => catalog.entry(photoId));
+    const names = useCatalogValue((catalog) =>
+        entry?.tags.flatMap(({ childId }) => catalog.child(childId)?.name ?? []).join(', ')
+    );
+    if (!entry) return <View className="flex-1" />;
+
+    const time = formatTime(entry.photo.takenAt);
+    return (
+        <Pressable
+            role="button"
+            aria-label={t(names ? 'library.taggedPhoto' : 'library.untaggedPhoto', {
+                date,
+                time,
+                names,
+            })}
+            testID={`photo-${photoId}`}
+            aria-pressed={isSelected}
+            accessibilityState={{ selected: isSelected }}
+            accessibilityActions={[{ name: 'longpress', label: t('library.select') }]}
+            onAccessibilityAction={() => selection.getState().mark([photoId], true)}
+            className="flex-1 bg-fill active:opacity-70"
+            onPress={() => onPress(photoId)}
+        >
+            <View className="pointer-events-none absolute inset-0">
+                <PhotoThumbnail photoId={photoId} />
+                {isSelected && <View className="absolute inset-0 bg-white/30" />}
+                {entry.tags.length > 0 && (
+                    <TagMark count={entry.tags.length} isCompact={isCompact} />
+                )}
+                {isSelected !== undefined && (
+                    <View
+                        className={isCompact ? 'absolute right-1 top-1' : 'absolute right-2 top-2'}
+                    >
+                        <SelectionTick isTicked={isSelected} size={isCompact ? 18 : 24} overPhoto />
+                    </View>
+                )}
+            </View>
+        </Pressable>
+    );
+});
+
+function TagMark({ count, isCompact }: { count: number; isCompact: boolean }) {
+    if (isCompact) {
+        return (
+            <View className="absolute bottom-0.5 left-0.5 rounded-full bg-black/60 p-1">
+                <Tag size={10} strokeWidth={2.5} color="white" aria-hidden />
+            </View>
+        );
+    }
+    return (
+        <View
+            aria-hidden
+            className="absolute bottom-1.5 left-1.5 h-5 flex-row items-center gap-1 rounded-full bg-black/60 px-1.5"
+        >
+            <Tag size={11} strokeWidth={2.5} color="white" />
+            <Text variant="caption" tone="white" allowFontScaling={false} className="font-semibold">
+                {count}
+            </Text>
+        </View>
+    );
+}

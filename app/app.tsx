@@ -2,7 +2,8 @@ import '@/global.css';
 import { PortalHost } from '@rn-primitives/portal';
 import { useEffect, useState } from 'react';
 import { ToastHost } from '@/components/toasts';
-import { loadSettings } from '@/stores/settings';
+import { FirstRunCard } from '@/lib/settings/components/first-run-card';
+import { loadSettings, useSettings } from '@/stores/settings';
 import { CatalogGate } from './catalog-gate';
 import { Navigator } from './navigator';
 import { Providers } from './providers';
@@ -13,15 +14,20 @@ export function App({ services }: { services: Services }) {
     useEffect(() => {
         loadSettings().then(() => setHasSettings(true));
     }, []);
+    const onboardingSeen = useSettings((settings) => settings.onboardingSeen);
     if (!hasSettings) return null;
 
     return (
         <Providers services={services}>
             <CatalogGate>
-                <Navigator
-                    screenOptions={services.screenOptions}
-                    ScreenFrame={services.ScreenFrame}
-                />
+                {onboardingSeen ? (
+                    <Navigator
+                        screenOptions={services.screenOptions}
+                        ScreenFrame={services.ScreenFrame}
+                    />
+                ) : (
+                    <FirstRunCard />
+                )}
             </CatalogGate>
             <PortalHost />
             <ToastHost />

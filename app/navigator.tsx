@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, useMemo, useState } from 'react';
+import { SettingsScreen } from '@/lib/settings/screens/settings-screen';
 import { SuggestionsScreen } from '@/lib/suggestions/screens/suggestions-screen';
 import { palettes } from '@/theme/colors';
 import { useColors } from '@/theme/use-colors';
@@ -31,6 +32,7 @@ export function Navigator({
                 screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
             >
                 <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -4,7 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CatalogProvider } from '@/hooks/use-catalog';
 import { OpenSystemSettingsProvider } from '@/hooks/use-open-system-settings';
+import { AnalyticsProvider } from '@/lib/analytics/components/analytics-provider';
 import { openCatalog } from '@/lib/catalog/open-catalog';
+import { SharingProvider } from '@/lib/sharing/components/sharing-provider';
 import { SuggestionsProvider } from '@/lib/suggestions/components/suggestions-provider';
 import { PhoneLanguage } from './phone-language';
 import type { Services } from './services';
@@ -18,9 +20,20 @@ export function Providers({ services, children }: PropsWithChildren<{ services: 
                 <PhoneLanguage>
                     <CatalogProvider value={catalog}>
                         <OpenSystemSettingsProvider value={services.openSystemSettings}>
-                            <SuggestionsProvider engine={services.faceEngine}>
-                                {children}
-                            </SuggestionsProvider>
+                            <AnalyticsProvider
+                                sink={services.analyticsSink}
+                                watchConnectivity={services.watchConnectivity}
+                            >
+                                <SharingProvider
+                                    files={files}
+                                    shareSheet={services.shareSheet}
+                                    photoLibrary={services.photoLibrary}
+                                >
+                                    <SuggestionsProvider engine={services.faceEngine}>
+                                        {children}
+                                    </SuggestionsProvider>
+                                </SharingProvider>
+                            </AnalyticsProvider>
                         </OpenSystemSettingsProvider>
                     </CatalogProvider>
                 </PhoneLanguage>

@@ -1,5 +1,6 @@
 import type { Services } from '@/app/services';
 import { sceneOf, setCameraScene, useCameraScene } from './camera-scene';
+import { useOutbox } from './outbox';
 import { runningApp } from './running-app';
 import type { Shot } from './sample-class/draw-photo';
 import { type Seed, seedLibrary } from './seed-library';
@@ -20,6 +21,7 @@ export function createHandle(services: Services, launch: () => Promise<void>) {
         services,
         files,
         switches: useSwitches,
+        outbox: useOutbox,
         scene: useCameraScene,
         setScene: setCameraScene,
         showShot: (shot: Shot) => setCameraScene(sceneOf(shot)),

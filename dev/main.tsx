@@ -1,5 +1,8 @@
 import { createFaceEngine } from '@/lib/faces/create-face-engine';
 import { openPage } from './open-page';
+import { browserAnalyticsSink } from './stand-ins/analytics-sink';
+import { watchStandInConnectivity } from './stand-ins/connectivity';
+import { createStandInDestinations } from './stand-ins/destinations';
 import { withFailingModels } from './stand-ins/failing-models';
 import { browserFiles } from './stand-ins/files';
 import { createBrowserImageOperations } from './stand-ins/image-operations';
@@ -15,6 +18,9 @@ openPage({
     thumbnailer: images,
     faceEngine: withFailingModels(createFaceEngine({ models: browserModelRunner, images })),
     openSystemSettings: openStandInSettings,
+    ...createStandInDestinations(browserFiles),
+    watchConnectivity: watchStandInConnectivity,
+    analyticsSink: browserAnalyticsSink,
     SafeArea: NotchedSafeArea,
     screenOptions,
     ScreenFrame,

@@ -10,6 +10,10 @@ export interface Switches {
     /** Captures do not settle. */
     cameraHangs: boolean;
     exportDenied: boolean;
+    /** The phone library takes seconds over each photo. */
+    exportSlow: boolean;
+    /** The share sheet is closed without sending. */
+    shareCancelled: boolean;
     lowStorage: boolean;
     /** Writes are cut short, and reject. */
     fullStorage: boolean;
@@ -26,6 +30,8 @@ export const useSwitches = create<Switches>()(
             cameraFails: false,
             cameraHangs: false,
             exportDenied: false,
+            exportSlow: false,
+            shareCancelled: false,
             lowStorage: false,
             fullStorage: false,
             offline: false,

@@ -2,6 +2,7 @@ import camera from './camera.json';
 import children from './children.json';
 import common from './common.json';
 import library from './library.json';
+import photoActions from './photo-actions.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
 import suggestions from './suggestions.json';
@@ -13,6 +14,7 @@ export const es = {
     children,
     common,
     library,
+    photoActions,
     settings,
     sharing,
     suggestions,

@@ -30,13 +30,13 @@ export type ReviewList = ReturnType<typeof createReviewList>;
  */
 export function createReviewList(catalog: CatalogReader) {
     const arrivedPairs = new Set<string>();
-    /** Listed, and no longer pending. Undo or the matcher may bring them back. */
-    const closedPairs = new Set<string>();
+    /** Those with a card, and folded ones that have closed: brought back, they are not new. */
+    const listedPairs = new Set<string>();
     const store = createStore<ReviewListState>(list);
 
     function list(): ReviewListState {
         arrivedPairs.clear();
-        closedPairs.clear();
+        listedPairs.clear();
         const groups = catalog
             .children()
             .map((child) => withMoreCards({ child, cards: [], isFolded: true }, FIRST_CARDS))
@@ -52,6 +52,8 @@ export function createReviewList(catalog: CatalogReader) {
             const face = entry.faces.find(({ id }) => id === faceId && !shownFaceIds.has(id));
             return face && { child, face, photo: entry.photo };
         });
+        for (const { face } of more)
+            listedPairs.add(pairOf({ faceId: face.id, childId: child.id }));
         return { child, cards: [...cards, ...more.slice(0, count)], isFolded: more.length > count };
     }
 
@@ -70,10 +72,10 @@ export function createReviewList(catalog: CatalogReader) {
         for (const { before, after } of changes) {
             for (const closed of pendingOnlyIn(before, after)) {
                 if (arrivedPairs.delete(pairOf(closed))) count(closed, -1);
-                else closedPairs.add(pairOf(closed));
+                else listedPairs.add(pairOf(closed));
             }
             for (const opened of pendingOnlyIn(after, before)) {
-                if (closedPairs.delete(pairOf(opened))) continue;
+                if (listedPairs.has(pairOf(opened))) continue;
                 arrivedPairs.add(pairOf(opened));
                 count(opened, 1);
             }
@@ -103,7 +105,7 @@ export function createReviewList(catalog: CatalogReader) {
     };
 }
 
-function pairOf({ faceId, childId }: Suggestion): string {
+function pairOf({ faceId, childId }: Pick<Suggestion, 'faceId' | 'childId'>): string {
     return `${faceId} ${childId}`;
 }
 

@@ -99,17 +99,16 @@ export function startMatcher({ catalog, engineVersion }: MatcherOptions): Matche
         // Cleared first, so that a change during the read marks the day again.
         staleReferenceDays.delete(day);
         const references = photoIds.flatMap((id) => usableReferences(catalog.entry(id)));
-        try {
-            const embeddings = await catalog.readEmbeddings(photoIds);
-            const readable = references.flatMap(({ childId, face }) => {
-                const embedding = embeddings.get(face.id);
-                return embedding ? [{ childId, embedding }] : [];
-            });
-            table.setDay(day, readable);
-        } catch (error) {
-            staleReferenceDays.add(day);
-            throw error;
-        }
+        // A day that stays unreadable is done without: waiting for it would end all suggestions.
+        const read = () => catalog.readEmbeddings(photoIds);
+        const embeddings = await read()
+            .catch(read)
+            .catch(() => undefined);
+        const readable = references.flatMap(({ childId, face }) => {
+            const embedding = embeddings?.get(face.id);
+            return embedding ? [{ childId, embedding }] : [];
+        });
+        table.setDay(day, readable);
     }
 
     async function matchNextDay(photos: PhotosByDay): Promise<'more' | 'done'> {
@@ -121,7 +120,7 @@ export function startMatcher({ catalog, engineVersion }: MatcherOptions): Matche
             await matchPhotos([...photoIds].flatMap((id) => catalog.entry(id) ?? []));
             return 'more';
         } catch (error) {
-            // To the end of the pass, so that a day that keeps failing holds up no other.
+            // To the end of the pass, so that the next try begins with the other days.
             for (const id of photoIds) notePhoto(restOfPass ?? photos, day, id);
             throw error;
         }

@@ -1,7 +1,10 @@
 import { Image, type ImageProps } from 'expo-image';
 
 interface Props
-    extends Pick<ImageProps, 'style' | 'contentFit' | 'onError' | 'onLoad' | 'allowDownscaling'> {
+    extends Pick<
+        ImageProps,
+        'style' | 'contentFit' | 'onError' | 'onLoad' | 'allowDownscaling' | 'blurRadius'
+    > {
     uri: string;
 }
 

@@ -3,6 +3,7 @@ import { PortalHost } from '@rn-primitives/portal';
 import { useEffect, useState } from 'react';
 import { ToastHost } from '@/components/toasts';
 import { FirstRunCard } from '@/lib/settings/components/first-run-card';
+import { TagSheetHost } from '@/lib/tagging/components/tag-sheet-host';
 import { loadSettings, useSettings } from '@/stores/settings';
 import { CatalogGate } from './catalog-gate';
 import { Navigator } from './navigator';
@@ -21,10 +22,12 @@ export function App({ services }: { services: Services }) {
         <Providers services={services}>
             <CatalogGate>
                 {onboardingSeen ? (
-                    <Navigator
-                        screenOptions={services.screenOptions}
-                        ScreenFrame={services.ScreenFrame}
-                    />
+                    <TagSheetHost TextInput={services.SheetTextInput}>
+                        <Navigator
+                            screenOptions={services.screenOptions}
+                            ScreenFrame={services.ScreenFrame}
+                        />
+                    </TagSheetHost>
                 ) : (
                     <FirstRunCard />
                 )}

@@ -2,8 +2,11 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, useMemo, useState } from 'react';
+import { ChildScreen } from '@/lib/children/screens/child-screen';
+import { ChildrenScreen } from '@/lib/children/screens/children-screen';
 import { SettingsScreen } from '@/lib/settings/screens/settings-screen';
 import { SuggestionsScreen } from '@/lib/suggestions/screens/suggestions-screen';
+import { ViewerScreen } from '@/lib/viewer/screens/viewer-screen';
 import { palettes } from '@/theme/colors';
 import { useColors } from '@/theme/use-colors';
 import type { Routes } from '@/types/navigation';
@@ -33,6 +36,14 @@ export function Navigator({
             >
                 <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="Children" component={ChildrenScreen} />
+                <Stack.Screen name="Child" component={ChildScreen} />
+                <Stack.Screen
+                    name="Viewer"
+                    component={ViewerScreen}
+                    // From iOS 26 a swipe anywhere goes back; here it turns the page.
+                    options={{ fullScreenGestureEnabled: false }}
+                />
             </Stack.Navigator>
         </NavigationContainer>
     );

@@ -8,6 +8,7 @@ import { AnalyticsProvider } from '@/lib/analytics/components/analytics-provider
 import { openCatalog } from '@/lib/catalog/open-catalog';
 import { SharingProvider } from '@/lib/sharing/components/sharing-provider';
 import { SuggestionsProvider } from '@/lib/suggestions/components/suggestions-provider';
+import { PagerProvider } from '@/lib/viewer/hooks/use-pager';
 import { PhoneLanguage } from './phone-language';
 import type { Services } from './services';
 
@@ -30,7 +31,9 @@ export function Providers({ services, children }: PropsWithChildren<{ services: 
                                     photoLibrary={services.photoLibrary}
                                 >
                                     <SuggestionsProvider engine={services.faceEngine}>
-                                        {children}
+                                        <PagerProvider value={services.Pager}>
+                                            {children}
+                                        </PagerProvider>
                                     </SuggestionsProvider>
                                 </SharingProvider>
                             </AnalyticsProvider>

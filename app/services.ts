@@ -7,6 +7,8 @@ import type { Thumbnailer } from '@/lib/catalog/catalog';
 import type { Files } from '@/lib/catalog/files';
 import type { FaceEngine } from '@/lib/faces/face-engine';
 import type { PhotoLibrary, ShareSheet } from '@/lib/sharing/utils/destinations';
+import type { SheetTextInput } from '@/lib/tagging/hooks/use-sheet-text-input';
+import type { Pager } from '@/lib/viewer/hooks/use-pager';
 
 /** Whatever differs between a phone and a browser. Each entry point builds its own. */
 export interface Services {
@@ -14,6 +16,8 @@ export interface Services {
     thumbnailer: Thumbnailer;
     faceEngine: FaceEngine;
     openSystemSettings: OpenSystemSettings;
+    Pager: Pager;
+    SheetTextInput: SheetTextInput;
     shareSheet: ShareSheet;
     photoLibrary: PhotoLibrary;
     watchConnectivity: WatchConnectivity;

@@ -1,3 +1,4 @@
+import { TextInput } from 'react-native';
 import { createFaceEngine } from '@/lib/faces/create-face-engine';
 import { openPage } from './open-page';
 import { browserAnalyticsSink } from './stand-ins/analytics-sink';
@@ -7,6 +8,7 @@ import { withFailingModels } from './stand-ins/failing-models';
 import { browserFiles } from './stand-ins/files';
 import { createBrowserImageOperations } from './stand-ins/image-operations';
 import { browserModelRunner } from './stand-ins/model-runner';
+import { BrowserPager } from './stand-ins/pager';
 import { NotchedSafeArea } from './stand-ins/safe-area';
 import { ScreenFrame, screenOptions } from './stand-ins/screen-frame';
 import { openStandInSettings } from './stand-ins/system-settings';
@@ -21,6 +23,8 @@ openPage({
     ...createStandInDestinations(browserFiles),
     watchConnectivity: watchStandInConnectivity,
     analyticsSink: browserAnalyticsSink,
+    Pager: BrowserPager,
+    SheetTextInput: TextInput,
     SafeArea: NotchedSafeArea,
     screenOptions,
     ScreenFrame,

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, useMemo, useState } from 'react';
+import { CameraScreen } from '@/lib/camera/screens/camera-screen';
 import { ChildScreen } from '@/lib/children/screens/child-screen';
 import { ChildrenScreen } from '@/lib/children/screens/children-screen';
 import { SettingsScreen } from '@/lib/settings/screens/settings-screen';
@@ -34,6 +35,7 @@ export function Navigator({
                 screenOptions={{ headerShown: false, ...screenOptions }}
                 screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
             >
+                <Stack.Screen name="Camera" component={CameraScreen} />
                 <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
                 <Stack.Screen name="Children" component={ChildrenScreen} />

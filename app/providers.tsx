@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CatalogProvider } from '@/hooks/use-catalog';
 import { OpenSystemSettingsProvider } from '@/hooks/use-open-system-settings';
 import { AnalyticsProvider } from '@/lib/analytics/components/analytics-provider';
+import { CameraServicesProvider } from '@/lib/camera/hooks/use-camera-services';
 import { openCatalog } from '@/lib/catalog/open-catalog';
 import { SharingProvider } from '@/lib/sharing/components/sharing-provider';
 import { SuggestionsProvider } from '@/lib/suggestions/components/suggestions-provider';
@@ -32,7 +33,9 @@ export function Providers({ services, children }: PropsWithChildren<{ services: 
                                 >
                                     <SuggestionsProvider engine={services.faceEngine}>
                                         <PagerProvider value={services.Pager}>
-                                            {children}
+                                            <CameraServicesProvider value={services}>
+                                                {children}
+                                            </CameraServicesProvider>
                                         </PagerProvider>
                                     </SuggestionsProvider>
                                 </SharingProvider>

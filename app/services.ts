@@ -3,6 +3,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { OpenSystemSettings } from '@/hooks/use-open-system-settings';
 import type { WatchConnectivity } from '@/lib/analytics/utils/connectivity';
 import type { AnalyticsSink } from '@/lib/analytics/utils/sink';
+import type { Camera } from '@/lib/camera/camera';
 import type { Thumbnailer } from '@/lib/catalog/catalog';
 import type { Files } from '@/lib/catalog/files';
 import type { FaceEngine } from '@/lib/faces/face-engine';
@@ -12,6 +13,7 @@ import type { Pager } from '@/lib/viewer/hooks/use-pager';
 
 /** Whatever differs between a phone and a browser. Each entry point builds its own. */
 export interface Services {
+    camera: Camera;
     files: Files;
     thumbnailer: Thumbnailer;
     faceEngine: FaceEngine;

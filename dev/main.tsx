@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import { createFaceEngine } from '@/lib/faces/create-face-engine';
 import { openPage } from './open-page';
 import { browserAnalyticsSink } from './stand-ins/analytics-sink';
+import { standInCamera } from './stand-ins/camera/stand-in-camera';
 import { watchStandInConnectivity } from './stand-ins/connectivity';
 import { createStandInDestinations } from './stand-ins/destinations';
 import { withFailingModels } from './stand-ins/failing-models';
@@ -16,6 +17,7 @@ import { openStandInSettings } from './stand-ins/system-settings';
 const images = createBrowserImageOperations(browserFiles);
 
 openPage({
+    camera: standInCamera,
     files: browserFiles,
     thumbnailer: images,
     faceEngine: withFailingModels(createFaceEngine({ models: browserModelRunner, images })),

@@ -9,6 +9,9 @@ export interface Switches {
     cameraFails: boolean;
     /** Captures do not settle. */
     cameraHangs: boolean;
+    /** Another app holds the camera, so the preview does not start. */
+    cameraInUse: boolean;
+    heldSideways: boolean;
     exportDenied: boolean;
     /** The phone library takes seconds over each photo. */
     exportSlow: boolean;
@@ -29,6 +32,8 @@ export const useSwitches = create<Switches>()(
             noCamera: false,
             cameraFails: false,
             cameraHangs: false,
+            cameraInUse: false,
+            heldSideways: false,
             exportDenied: false,
             exportSlow: false,
             shareCancelled: false,

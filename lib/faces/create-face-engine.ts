@@ -1,0 +1,82 @@
+import type { AnalyzedFace } from '@/lib/catalog/catalog';
+import type { Box } from '@/lib/catalog/records';
+import { createTimeSlicer } from '@/utils/time-slicer';
+import fitted from './calibration.json';
+import type { FaceEngine } from './face-engine';
+import { type FaceModels, findFaces, loadFaceModels } from './find-faces';
+import { pixelsWithin, type Region, type Size, squareAround, squareWithin } from './geometry';
+import { type Bitmap, saveRegion, withBitmap } from './images/bitmap';
+import type { ImageOperations } from './images/image-operations';
+import type { ModelRunner } from './model-runner';
+import { type Calibration, calibrate, decodeProjection } from './steps/calibrate';
+
+/** Raise it when the embedder or the alignment changes. A new calibration brings its own id. */
+const PIPELINE_VERSION = 1;
+const CROP_SIZE = { width: 192, height: 192 };
+/** Of the face's box: hair and chin stay inside a round avatar. */
+const CROP_FACTOR = 1.6;
+
+interface EngineParts {
+    models: ModelRunner;
+    images: Pick<ImageOperations, 'open' | 'discard'>;
+}
+
+export function createFaceEngine({ models, images }: EngineParts): FaceEngine {
+    let loading: Promise<{ faceModels: FaceModels; calibration: Calibration }> | undefined;
+
+    function load() {
+        loading ??= loadFaceModels(models).then(
+            (faceModels) => ({
+                faceModels,
+                calibration: { ...fitted, projection: decodeProjection(fitted.projection) },
+            }),
+            (error) => {
+                // The next call tries again.
+                loading = undefined;
+                throw error;
+            }
+        );
+        return loading;
+    }
+
+    async function describeFaces(photo: Bitmap): Promise<AnalyzedFace[]> {
+        const { faceModels, calibration } = await load();
+        const found = await findFaces(faceModels, photo, createTimeSlicer());
+        const faces: AnalyzedFace[] = [];
+        try {
+            for (const { box, features, matchable } of found) {
+                const cropRegion = squareWithin(squareAround(box, CROP_FACTOR), photo);
+                faces.push({
+                    box: toFractions(box, photo),
+                    embedding: calibrate(features, calibration),
+                    matchable,
+                    cropUri: await saveRegion(photo, cropRegion, CROP_SIZE),
+                });
+            }
+            return faces;
+        } catch (error) {
+            await Promise.allSettled(faces.map(({ cropUri }) => images.discard(cropUri)));
+            throw error;
+        }
+    }
+
+    return {
+        version: `${PIPELINE_VERSION}-${fitted.id}`,
+        async prepare() {
+            await load();
+        },
+        async analyze(fileUri) {
+            return { faces: await withBitmap(images.open(fileUri), describeFaces) };
+        },
+    };
+}
+
+function toFractions(region: Region, photo: Size): Box {
+    const { x, y, width, height } = pixelsWithin(region, photo);
+    return {
+        x: x / photo.width,
+        y: y / photo.height,
+        w: width / photo.width,
+        h: height / photo.height,
+    };
+}

@@ -5,6 +5,8 @@ import { Fragment, useMemo, useState } from 'react';
 import { CameraScreen } from '@/lib/camera/screens/camera-screen';
 import { ChildScreen } from '@/lib/children/screens/child-screen';
 import { ChildrenScreen } from '@/lib/children/screens/children-screen';
+import { LibraryScreen } from '@/lib/library/screens/library-screen';
+import { PartlyTaggedScreen } from '@/lib/library/screens/partly-tagged-screen';
 import { SettingsScreen } from '@/lib/settings/screens/settings-screen';
 import { SuggestionsScreen } from '@/lib/suggestions/screens/suggestions-screen';
 import { ViewerScreen } from '@/lib/viewer/screens/viewer-screen';
@@ -36,6 +38,8 @@ export function Navigator({
                 screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
             >
                 <Stack.Screen name="Camera" component={CameraScreen} />
+                <Stack.Screen name="Library" component={LibraryScreen} />
+                <Stack.Screen name="PartlyTagged" component={PartlyTaggedScreen} />
                 <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
                 <Stack.Screen name="Settings" component={SettingsScreen} />
                 <Stack.Screen name="Children" component={ChildrenScreen} />

@@ -1,5 +1,6 @@
 import type { Services } from '@/app/services';
 import { sceneOf, setCameraScene, useCameraScene } from './camera-scene';
+import { writeMadeUpLibrary } from './made-up-library';
 import { useOutbox } from './outbox';
 import { runningApp } from './running-app';
 import type { Shot } from './sample-class/draw-photo';
@@ -35,6 +36,7 @@ export function createHandle(services: Services, launch: () => Promise<void>) {
         // These are for a closed app.
         launch,
         seed: (seed: Seed) => seedLibrary(services, seed),
+        writeMadeUpLibrary: (photoCount: number) => writeMadeUpLibrary(services, photoCount),
         /** Leaves the phone as if the app had just been installed. */
         async erase() {
             await files.remove(files.documentFolder);

@@ -8,7 +8,7 @@ const MAX_NAME_UNITS = MAX_NAME_LENGTH * 16;
 
 /** Soft hyphens, joiners, direction marks, variation selectors, fillers and the Braille blank. */
 const INVISIBLE =
-    /[\u00ad\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]|[\u034f\ufe00-\ufe0f]/g;
+    /[\u00ad\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]|[\u034f\ufe00-\ufe0f]|\udb40[\udc00-\uddef]/g;
 // biome-ignore lint/suspicious/noControlCharactersInRegex: pasted text brings tabs and line breaks
 const CONTROLS = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]+/g;
 
@@ -36,8 +36,8 @@ export function checkChildName(typedName: string, otherChildren: readonly Child[
 /** Equal for names that differ only in case, spacing, width or what cannot be seen. */
 export function nameKey(name: string): string {
     const visible = name.replace(INVISIBLE, '').normalize('NFKC');
-    // By way of capitals, so that ß meets SS and a final sigma meets a plain one.
-    const folded = visible.toLowerCase().toUpperCase().normalize('NFKC');
+    // By way of capitals, so that ß meets SS, a final sigma a plain one, and Turkish İ meets i.
+    const folded = visible.toLowerCase().toUpperCase().normalize('NFKC').replace(/İ/g, 'I');
     // An iPhone curls the apostrophe as it is typed; a pasted one stays straight.
     return folded.replace(/[‘’]/g, "'").replace(/\s+/g, ' ').trim();
 }

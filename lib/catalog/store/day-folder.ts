@@ -2,7 +2,8 @@ import type { Files } from '@/lib/catalog/files';
 import { outgoingFolder } from '@/lib/catalog/outgoing-folder';
 import type { PhotoEntry } from '@/lib/catalog/records';
 import { succeeds } from '@/utils/succeeds';
-import { decodeEntries, encodeEntries, isEntryOfDay, withEntry } from './day-records';
+import { adoptUnrecordedPhotos } from './adopt-photos';
+import { decodeEntries, encodeEntries, isEntryOfDay } from './day-records';
 import {
     analysisOf,
     DAY_RECORDS_STEM,
@@ -10,9 +11,7 @@ import {
     markedIds,
     markerName,
     ownerOfCompanion,
-    parsePhotoName,
 } from './layout';
-import { measurePhoto, newEntry } from './photo-file';
 import { RecordFile } from './record-file';
 import type { Root } from './root';
 
@@ -43,13 +42,14 @@ export class DayFolder {
     /** Reads the records, and takes back each photo that has none. Rejects if the disk does. */
     async read(names: readonly string[], root: Root): Promise<void> {
         const stored = await this.records.read();
-        if (stored) {
-            const { entries, isDamaged } = decodeEntries(stored, this.day);
-            if (isDamaged) await root.keepAside(this.uri, stored.name);
-            this.entries = entries;
-            this.areRecordsBehind = isDamaged;
-        }
-        await this.adoptUnrecordedPhotos(names, root);
+        const recorded = stored && decodeEntries(stored, this.day);
+        const entries = recorded?.entries ?? [];
+        const found = await adoptUnrecordedPhotos(this.files, { day: this.day, names, entries });
+        for (const name of found.damagedNames) await root.keepAside(this.uri, name);
+        if (stored && recorded?.isDamaged) await root.keepAside(this.uri, stored.name);
+        this.entries = found.entries;
+        this.areRecordsBehind = found.entries !== entries || recorded?.isDamaged === true;
+
         const marked = new Set(markedIds(names));
         this.hide(({ photo }) => photo.deleted || marked.has(photo.id));
     }
@@ -81,15 +81,17 @@ export class DayFolder {
         this.hide(isChosen);
     }
 
-    /** The same for a full disk: each photo's own file becomes an empty marker. */
+    /** The same for a full disk: each photo's own file is renamed to a marker. */
     async markInPlace(photoIds: ReadonlySet<string>): Promise<void> {
         const { files } = this;
         for (const chosen of this.entries.filter(({ photo }) => photoIds.has(photo.id))) {
             const photoUri = files.documentFolder + chosen.photo.fileUri;
             const markerUri = this.uri + markerName(chosen.photo.id);
-            if (!(await succeeds(files.move(photoUri, markerUri)))) await files.remove(photoUri);
+            if (!(await succeeds(files.move(photoUri, markerUri)))) {
+                await files.remove(photoUri);
+                await succeeds(files.write(markerUri, ''));
+            }
             this.hide((entry) => entry === chosen);
-            if (!(await succeeds(files.write(markerUri, '')))) await files.remove(markerUri);
         }
     }
 
@@ -104,8 +106,10 @@ export class DayFolder {
 
         const names = listing ?? (await files.list(this.uri));
         for (const name of this.ownerlessCompanions(names)) await files.remove(this.uri + name);
+        const markerUris = markedIds(names).map((id) => this.uri + markerName(id));
+        for (const uri of markerUris) await files.write(uri, '').catch(() => files.remove(uri));
         await this.catchUpRecords();
-        for (const id of markedIds(names)) await files.remove(this.uri + markerName(id));
+        for (const uri of markerUris) await files.remove(uri);
     }
 
     /** Afterwards no record file holds anything but the current entries. */
@@ -132,25 +136,6 @@ export class DayFolder {
             const owner = ownerOfCompanion(name);
             return owner !== undefined && !owners.has(owner);
         });
-    }
-
-    private async adoptUnrecordedPhotos(names: readonly string[], root: Root) {
-        const recorded = new Set(
-            this.entries.map(({ photo }) => photo.fileUri.slice(this.path.length))
-        );
-        const unrecorded = names.filter((name) => !recorded.has(name) && parsePhotoName(name));
-        for (const name of unrecorded.sort()) {
-            const identity = parsePhotoName(name);
-            const measures = await measurePhoto(this.files, this.uri + name);
-            const fileUri = this.path + name;
-            const entry = identity && measures && newEntry({ ...identity, ...measures, fileUri });
-            if (isEntryOfDay(entry, this.day)) {
-                this.entries = withEntry(this.entries, entry);
-                this.areRecordsBehind = true;
-            } else {
-                await root.keepAside(this.uri, name);
-            }
-        }
     }
 }
 

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { captureDayOf, type PhotoEntry, photoEntrySchema } from '@/lib/catalog/records';
+import { dayPath } from './layout';
 import { parseJson, type StoredVersion } from './record-file';
 
 const compiledEntrySchema = z.compile(photoEntrySchema);
 
 export function isEntryOfDay(value: unknown, day: string): value is PhotoEntry {
-    return z.validate(compiledEntrySchema, value) && captureDayOf(value.photo) === day;
+    if (!z.validate(compiledEntrySchema, value)) return false;
+    const { id, fileUri } = value.photo;
+    // Delete removes whatever `fileUri` names, so it must name this photo and nothing else.
+    const isOwnFile = fileUri.startsWith(dayPath(day)) && fileUri.endsWith(`-${id}.jpg`);
+    return isOwnFile && captureDayOf(value.photo) === day;
 }
 
 /** A JSON array with one entry a line, so that damage costs only the lines that it touches. */

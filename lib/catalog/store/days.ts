@@ -45,15 +45,6 @@ export class Days {
         this.isLoaded = true;
     }
 
-    areAllOpen(): boolean {
-        return this.isLoaded && this.unreadable.size === 0;
-    }
-
-    /** Those being opened too. */
-    opened(): string[] {
-        return [...this.slots.keys()].filter((day) => !this.unreadable.has(day));
-    }
-
     /** Runs the task, and then shows and announces whatever it changed, even if it failed. */
     async edit<Result>(day: string, task: (folder: DayFolder) => Promise<Result>): Promise<Result> {
         try {
@@ -68,21 +59,28 @@ export class Days {
      * changes are announced in batches, so that a long run does not make the interface stutter.
      */
     async editEach(days: Iterable<string>, task: (folder: DayFolder) => Promise<void>) {
-        await this.inBatches(days, (day) => this.editQuietly(day, task));
+        await this.inBatches([...days], (day) => this.editQuietly(day, task));
     }
 
-    private async inBatches(days: Iterable<string>, step: (day: string) => Promise<void>) {
+    /** Edits every day met so far, past any failure. True if that left no day on disk out. */
+    async editAll(task: (folder: DayFolder) => Promise<void>): Promise<boolean> {
+        let isComplete = this.isLoaded;
+        await this.inBatches([...this.slots.keys()], async (day) => {
+            if (!(await succeeds(this.editQuietly(day, task)))) isComplete = false;
+        });
+        return isComplete;
+    }
+
+    private async inBatches(days: readonly string[], step: (day: string) => Promise<void>) {
         const { notifier } = this.options;
         const letTapsRun = createTimeSlicer();
         let announcedAt = Number.NEGATIVE_INFINITY;
-        let isFirst = true;
         try {
-            for (const day of days) {
-                if (!isFirst && Date.now() - announcedAt >= ANNOUNCE_EVERY_MS) {
+            for (const [doneCount, day] of days.entries()) {
+                if (doneCount > 0 && Date.now() - announcedAt >= ANNOUNCE_EVERY_MS) {
                     notifier.announce();
                     announcedAt = Date.now();
                 }
-                isFirst = false;
                 await letTapsRun();
                 await step(day);
             }

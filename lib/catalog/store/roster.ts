@@ -31,7 +31,7 @@ export class Roster {
     readonly open = onceSuccessful(async () => {
         await this.root.open();
         const names = await this.files.list(this.folder);
-        for (const id of markedIds(names)) this.deletedIds.add(id);
+        for (const id of markedIds(names)) await this.noteDeleted(id);
         for (const id of new Set(names.map((name) => name.replace(/\..*/, '')))) {
             if (!this.deletedIds.has(id)) await this.read(id, names);
         }
@@ -71,12 +71,8 @@ export class Roster {
         return this.writes.run(async () => {
             const member = this.members.get(childId);
             if (!member) return;
-            const markerUri = this.folder + markerName(childId);
-            await member.file.moveTo(markerUri);
-            this.deletedIds.add(childId);
-            this.members.delete(childId);
-            this.sorted = undefined;
-            await succeeds(this.files.write(markerUri, ''));
+            await member.file.moveTo(this.folder + markerName(childId));
+            await this.noteDeleted(childId);
         });
     }
 
@@ -101,6 +97,14 @@ export class Roster {
                 if (!(await succeeds(this.save(child, file)))) this.admit(child, file);
             });
         }
+    }
+
+    /** The marker holds the name until it is emptied, which a crash may have prevented. */
+    private async noteDeleted(childId: string) {
+        this.deletedIds.add(childId);
+        this.members.delete(childId);
+        this.sorted = undefined;
+        await succeeds(this.files.write(this.folder + markerName(childId), ''));
     }
 
     private strangersIn({ tags, faces, suggestions }: PhotoEntry): string[] {

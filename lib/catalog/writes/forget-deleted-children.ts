@@ -9,10 +9,9 @@ export async function forgetDeletedChildren({ roster, days }: Store): Promise<vo
     const childIds = [...roster.deletedIds];
     if (childIds.length === 0) return;
 
-    let isEveryDayClean = days.areAllOpen();
-    await days.editEach(days.opened(), async (folder) => {
+    const isEveryDayClean = await days.editAll((folder) => {
         folder.assume((entry) => roster.withoutStrangers(entry));
-        if (!(await succeeds(folder.catchUpRecords()))) isEveryDayClean = false;
+        return folder.catchUpRecords();
     });
     if (!isEveryDayClean) return;
     for (const childId of childIds) await succeeds(roster.removeMarker(childId));

@@ -102,7 +102,7 @@ async function change(edit: (entries: Entries) => Promise<void>): Promise<void> 
 async function store(entries: Entries, uri: string, bytes: Uint8Array) {
     const { fullStorage } = useSwitches.getState();
     await entries.put(fullStorage ? bytes.slice(0, bytes.length / 2) : bytes, keyOf(uri));
-    if (fullStorage) throw new Error(`No space left for ${uri}`);
+    if (fullStorage && bytes.length > 0) throw new Error(`No space left for ${uri}`);
 }
 
 async function makeFolder(entries: Entries, folder: string) {

@@ -24,7 +24,7 @@ export interface TestCatalog {
     files: MemoryFiles;
     capture(shot?: Shot): Promise<PhotoEntry>;
     /** Stores these faces, with crops made up for them, as the photo's analysis. */
-    analyze(photoId: string, faces: Partial<AnalyzedFace>[]): Promise<void>;
+    analyze(photoId: string, faces: Partial<AnalyzedFace>[], engineVersion?: string): Promise<void>;
     tag(photoIds: readonly string[], ...childIds: string[]): Promise<unknown>;
     /** Kills the app wherever it is and opens the same disk again, loaded. */
     reopen(container?: string): Promise<TestCatalog>;
@@ -58,7 +58,7 @@ export function startTestCatalog({
             const temporaryUri = putTemporaryFile(files, bytes);
             return catalog.addPhoto({ temporaryUri, takenAt, cameraFacing });
         },
-        analyze(photoId, faces) {
+        analyze(photoId, faces, engineVersion = 'test') {
             const analyzed = faces.map((face, position) => ({
                 box: { x: (position % 8) / 8, y: 0.25, w: 0.125, h: 0.125 },
                 embedding: Float32Array.from({ length: 128 }, (_, at) => Number(at === position)),
@@ -66,7 +66,7 @@ export function startTestCatalog({
                 ...face,
                 cropUri: face.cropUri ?? putTemporaryFile(files, `crop of ${photoId}`),
             }));
-            return catalog.saveAnalysis(photoId, 'test', analyzed);
+            return catalog.saveAnalysis(photoId, engineVersion, analyzed);
         },
         tag: (photoIds, ...add) =>
             catalog.update(photoIds, (entry) =>

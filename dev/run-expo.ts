@@ -16,7 +16,7 @@ export function runExpo(
         path.join(__dirname, 'public/litert'),
         { recursive: true }
     );
-    return spawn(process.execPath, [require.resolve('expo/bin/cli'), command, 'dev', ...flags], {
+    return spawn(process.execPath, [require.resolve('expo/bin/cli'), command, ...flags, 'dev'], {
         // Tailwind's CLI looks for its config in the working folder.
         cwd: ROOT,
         env: {

@@ -13,7 +13,6 @@ import { RenameDialog } from './rename-dialog';
 /** The avatar straddles a banner in the colours of the child's newest photo. */
 export function ChildProfile({ child }: { child: Child }) {
     const { t } = useI18n();
-    const count = useCatalogValue((catalog) => catalog.count(`child:${child.id}`));
     const bannerUri = useCatalogValue((catalog) => {
         const newest = catalog.newest(`child:${child.id}`);
         return newest && catalog.thumbnailUri(newest.photo.id);
@@ -21,7 +20,7 @@ export function ChildProfile({ child }: { child: Child }) {
     const [isRenaming, setIsRenaming] = useState(false);
     return (
         <View>
-            <View className="h-24 overflow-hidden bg-fill">
+            <View className="h-20 overflow-hidden bg-fill">
                 {bannerUri !== undefined && (
                     <PrivateImage uri={bannerUri} blurRadius={16} style={styles.banner} />
                 )}
@@ -38,14 +37,9 @@ export function ChildProfile({ child }: { child: Child }) {
                     onPress={() => setIsRenaming(true)}
                 />
             </View>
-            <View className="px-4 pt-1">
-                <Text variant="heading" className="text-left">
-                    {child.name}
-                </Text>
-                <Text variant="footnote" tone="muted">
-                    {t('tagging.photoCount', { count })}
-                </Text>
-            </View>
+            <Text variant="heading" className="px-4 pt-1 text-left">
+                {child.name}
+            </Text>
             {isRenaming && <RenameDialog child={child} onClose={() => setIsRenaming(false)} />}
         </View>
     );

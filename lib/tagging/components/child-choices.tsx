@@ -34,7 +34,7 @@ export function ChildChoices({
     const roster = useRosterWithNewcomersFirst();
     return (
         <>
-            <View className="border-b border-divider px-4 pb-3 pt-1">
+            <View className="border-b border-divider px-4 pb-3 pt-3">
                 <AddChildField form={newChild} Input={Input} />
             </View>
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -60,7 +60,7 @@ export function ChildChoices({
                             onPress={() => onPress(child.id)}
                             className="min-w-[50%] max-w-full py-1.5 pr-2"
                         >
-                            <ChildAvatar child={child} size={34} />
+                            <ChildAvatar child={child} size={32} />
                             <Text
                                 variant="subhead"
                                 tone={checkedOf(child.id) ? 'tint' : 'plain'}

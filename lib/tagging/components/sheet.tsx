@@ -34,7 +34,7 @@ interface Props {
     hasChanges: boolean;
 }
 
-const SNAP_POINTS = ['92%'];
+const SNAP_POINTS = ['94%'];
 const SLIDE = { duration: 250, easing: Easing.out(Easing.cubic) };
 
 /** Slides in when mounted. */

@@ -15,10 +15,11 @@ interface Props {
     draft: FaceDraft;
     showsFaces: boolean;
     onShowFaces(): void;
+    onCancel(): void;
 }
 
 /** While faces are shown it keeps one height, so that the photo above it stays still. */
-export function ViewerFooter({ entry, draft, showsFaces, onShowFaces }: Props) {
+export function ViewerFooter({ entry, draft, showsFaces, onShowFaces, onCancel }: Props) {
     const { t } = useI18n();
     const { bottom } = useSafeAreaInsets();
     const count = draft.names.filter(({ suggestedChildId }) => suggestedChildId).length;
@@ -58,7 +59,7 @@ export function ViewerFooter({ entry, draft, showsFaces, onShowFaces }: Props) {
                             label={t('common.cancel')}
                             disabled={draft.isSaving}
                             className="flex-1"
-                            onPress={draft.discard}
+                            onPress={() => onCancel()}
                         />
                         <Button
                             size="wide"

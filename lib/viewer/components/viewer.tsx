@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import type { PhotoEntry } from '@/lib/catalog/records';
 import { DiscardDialog } from '@/lib/tagging/components/discard-dialog';
@@ -29,7 +29,10 @@ export function Viewer({ paging, entry, startsWithFaces }: Props) {
     const [hidesBars, setHidesBars] = useState(false);
     const draft = useFaceDraft(entry);
     /** What she was about to do when unsaved names held it up. */
-    const [heldUp, setHeldUp] = useState<{ proceed(): void }>();
+    const [heldUp, setHeldUp] = useState<{ proceed?(): void }>();
+
+    // A new pager's pages start zoomed out.
+    useEffect(() => setZoom(1), [paging.edition]);
 
     usePreventRemove(draft.hasChanges, ({ data }) =>
         setHeldUp({ proceed: () => navigation.dispatch(data.action) })
@@ -92,6 +95,7 @@ export function Viewer({ paging, entry, startsWithFaces }: Props) {
                     draft={draft}
                     showsFaces={showsFaces}
                     onShowFaces={toggleFaces}
+                    onCancel={() => setHeldUp({})}
                 />
             </View>
             {heldUp && (
@@ -100,7 +104,7 @@ export function Viewer({ paging, entry, startsWithFaces }: Props) {
                     onDiscard={() => {
                         setHeldUp(undefined);
                         draft.discard();
-                        heldUp.proceed();
+                        heldUp.proceed?.();
                     }}
                 />
             )}

@@ -12,7 +12,10 @@ interface Props {
     resetKey: string;
     /** 1 when not zoomed in. */
     zoom: number;
-    /** Called when zooming in begins, when it is undone, and whenever a gesture comes to rest. */
+    /**
+     * Called when zooming in begins, when it is undone, and whenever a gesture comes to rest. It
+     * must stay the same function, since the library keeps the first worklet that it is given.
+     */
     onZoom(zoom: number): void;
     /** Without it taps, double ones too, are left to the content. */
     onTap?(): void;

@@ -6,6 +6,8 @@ const COVERED_FACE_COST = 600;
 const COVERED_LABEL_COST = 1e6;
 /** A name is looked for under its face first. */
 const NOT_BELOW_COST = 12;
+/** Points; the side of the square around a face that is searched, however far she zooms in. */
+const SEARCH_SIDE = 440;
 
 /**
  * Gives each face's label a spot inside `area`: clear of the other labels, off the faces if it
@@ -34,7 +36,7 @@ export function placeLabels<Mark extends { face: Rect; label: Size }>(
     });
 }
 
-/** The four sides of the face, then a grid over the whole area in steps of half a label's height. */
+/** The four sides of the face, then a grid around it in steps of half a label's height. */
 function spotsFor(area: Rect, face: Rect, { width, height }: Size): Rect[] {
     const at = (left: number, top: number) => movedInto(area, { left, top, width, height });
     const { x, y } = centreOf(face);
@@ -44,10 +46,16 @@ function spotsFor(area: Rect, face: Rect, { width, height }: Size): Rect[] {
         at(face.left + face.width, y - height / 2),
         at(face.left - width, y - height / 2),
     ];
+    const near = movedInto(area, {
+        left: x - SEARCH_SIDE / 2,
+        top: y - SEARCH_SIDE / 2,
+        width: Math.min(SEARCH_SIDE, area.width),
+        height: Math.min(SEARCH_SIDE, area.height),
+    });
     const step = height / 2;
-    for (let top = area.top; top < area.top + area.height - step; top += step) {
-        for (let left = area.left; left < area.left + area.width - width + step; left += step) {
-            spots.push(at(left, top));
+    for (let down = 0; down < near.height - height + step; down += step) {
+        for (let across = 0; across < near.width - width + step; across += step) {
+            spots.push(at(near.left + across, near.top + down));
         }
     }
     return spots;

@@ -7,6 +7,7 @@ import { EmptyLibrary } from '../components/empty-library';
 import { FilterStrip } from '../components/filter-strip';
 import { LibraryTopBar } from '../components/library-top-bar';
 import { PhotoGrid } from '../components/photo-grid';
+import { UnreadableDaysNotice } from '../components/unreadable-days-notice';
 
 export function LibraryScreen() {
     const [chosen, choose] = useState<PhotoFilter>('all');
@@ -25,7 +26,12 @@ export function LibraryScreen() {
                         <FilterStrip chosen={filter} onChoose={choose} />
                     </>
                 }
-                header={<DamagedFilesNotice />}
+                header={
+                    <>
+                        <UnreadableDaysNotice />
+                        <DamagedFilesNotice />
+                    </>
+                }
                 empty={<EmptyLibrary child={child} onShowAll={() => choose('all')} />}
             />
         </Screen>

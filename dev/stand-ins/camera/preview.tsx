@@ -37,7 +37,10 @@ export function StandInPreview({
             },
             photograph: (optics) => photographScene(facing, optics, webcam.current),
         });
-        const starting = setTimeout(() => onStarted(lens), START_MS);
+        const starting = setTimeout(() => {
+            picture.current?.removeAttribute('hidden');
+            onStarted(lens);
+        }, START_MS);
         return () => {
             clearTimeout(starting);
             lens.stop();
@@ -47,7 +50,12 @@ export function StandInPreview({
 
     if (!isRunning) return null;
     return (
-        <div ref={picture} data-testid="live-picture" style={isSideways ? SIDEWAYS : UPRIGHT}>
+        <div
+            ref={picture}
+            hidden
+            data-testid="live-picture"
+            style={isSideways ? SIDEWAYS : UPRIGHT}
+        >
             {scene.kind === 'webcam' ? (
                 <CameraView ref={webcam} style={StyleSheet.absoluteFill} onMountError={onFailed} />
             ) : (

@@ -28,45 +28,43 @@ export function ExposureSlider() {
     if (range.min === range.max) return null;
 
     return (
-        <View className="absolute inset-y-0 right-1 justify-center">
-            <View
-                className="w-11 items-center justify-center"
-                style={{ height: TRACK_LENGTH }}
-                {...adjustableProps({
-                    label: t('camera.exposure'),
-                    value: exposure,
-                    range,
-                    text: t('camera.exposureValue', { value: label }),
-                    onStep: (direction) =>
-                        session.setExposure(exposure + direction * SCREEN_READER_STEP_EV),
-                })}
-            >
+        <View
+            className="absolute right-1 top-1/2 w-11 items-center justify-center"
+            style={{ height: TRACK_LENGTH, marginTop: -TRACK_LENGTH / 2 }}
+            {...adjustableProps({
+                label: t('camera.exposure'),
+                value: exposure,
+                range,
+                text: t('camera.exposureValue', { value: label }),
+                onStep: (direction) =>
+                    session.setExposure(exposure + direction * SCREEN_READER_STEP_EV),
+            })}
+        >
+            {isSet && (
+                <View className="absolute inset-0 items-center justify-center">
+                    <View className="absolute h-full w-1 rounded-full border border-black/40 bg-highlight" />
+                    <View className="h-1 w-3 rounded-full border border-black/40 bg-highlight" />
+                </View>
+            )}
+            <Animated.View testID="sun" style={[styles.sun, sunPosition]}>
                 {isSet && (
-                    <View className="absolute inset-0 items-center justify-center">
-                        <View className="absolute h-full w-1 rounded-full border border-black/40 bg-highlight" />
-                        <View className="h-1 w-3 rounded-full border border-black/40 bg-highlight" />
+                    <View className="absolute right-9 w-20 items-end">
+                        <View className="rounded-full bg-black/60 px-2 py-0.5">
+                            <Text
+                                variant="footnote"
+                                maxFontSizeMultiplier={1.5}
+                                className="font-semibold text-white"
+                                style={styles.digits}
+                            >
+                                {label}
+                            </Text>
+                        </View>
                     </View>
                 )}
-                <Animated.View testID="sun" style={[styles.sun, sunPosition]}>
-                    {isSet && (
-                        <View className="absolute right-9 w-20 items-end">
-                            <View className="rounded-full bg-black/60 px-2 py-0.5">
-                                <Text
-                                    variant="footnote"
-                                    maxFontSizeMultiplier={1.5}
-                                    className="font-semibold text-white"
-                                    style={styles.digits}
-                                >
-                                    {label}
-                                </Text>
-                            </View>
-                        </View>
-                    )}
-                    <View className="h-8 w-8 items-center justify-center rounded-full bg-neutral-800">
-                        <Sun size={20} color={isSet ? highlight : 'white'} aria-hidden />
-                    </View>
-                </Animated.View>
-            </View>
+                <View className="h-8 w-8 items-center justify-center rounded-full bg-neutral-800">
+                    <Sun size={20} color={isSet ? highlight : 'white'} aria-hidden />
+                </View>
+            </Animated.View>
         </View>
     );
 }

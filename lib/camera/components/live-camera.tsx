@@ -8,7 +8,6 @@ import { CameraSessionProvider } from '../hooks/use-camera-session';
 import { useScreenSession } from '../hooks/use-screen-session';
 import type { Facings } from '../utils/camera-access';
 import { layOutCamera } from '../utils/camera-layout';
-import { LowStorageBanner } from './low-storage-banner';
 import { ShutterBar } from './shutter-bar';
 import { TopBar } from './top-bar';
 import { Viewfinder } from './viewfinder';
@@ -54,11 +53,10 @@ export function LiveCamera({ facings }: { facings: Facings }) {
                         </View>
                         <View
                             pointerEvents="box-none"
-                            className="absolute inset-x-0"
-                            style={{ top: layout.barTop }}
+                            className="absolute top-0 self-center"
+                            style={{ width: layout.preview.width }}
                         >
                             <TopBar />
-                            <LowStorageBanner />
                         </View>
                         <ShutterBar
                             onShoot={shoot}

@@ -6,17 +6,21 @@ import { useCameraState } from '../hooks/use-camera-session';
 
 export function LowStorageBanner() {
     const { t } = useI18n();
-    const isShown = useCameraState((state) => state.isStorageLow && !state.isUnavailable);
+    const isShown = useCameraState((state) => state.isStorageLow);
     if (!isShown) return null;
     return (
         <View
             accessible
             role="alert"
             pointerEvents="none"
-            className="mx-3 mt-2 flex-row items-center gap-2 self-center rounded-2xl bg-highlight px-3 py-2"
+            className="shrink flex-row items-center gap-1.5 rounded-2xl bg-highlight px-3 py-1.5"
         >
-            <TriangleAlert size={18} color="black" aria-hidden />
-            <Text variant="footnote" className="shrink font-semibold text-black">
+            <TriangleAlert size={16} color="black" aria-hidden />
+            <Text
+                variant="footnote"
+                maxFontSizeMultiplier={1.5}
+                className="shrink font-semibold text-black"
+            >
                 {t('camera.lowStorage')}
             </Text>
         </View>

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/icon-button';
 import { useI18n } from '@/hooks/use-i18n';
 import { useCameraSession, useCameraState } from '../hooks/use-camera-session';
 import { TOP_BAR_HEIGHT } from '../utils/camera-layout';
+import { LowStorageBanner } from './low-storage-banner';
 import { Upright } from './upright';
 
 /** Shows as a circle both over the preview and over the black above it. */
@@ -16,13 +17,13 @@ export function TopBar() {
     const { t } = useI18n();
     const navigation = useNavigation();
     const { toggleFlash } = useCameraSession();
-    const hasFlash = useCameraState((state) => state.hasFlash);
+    const hasFlash = useCameraState((state) => state.hasFlash && !state.isUnavailable);
     const isFlashOn = useCameraState((state) => state.isFlashOn);
     return (
         <View
             pointerEvents="box-none"
-            className="flex-row items-center justify-between px-3"
-            style={{ height: TOP_BAR_HEIGHT }}
+            className="flex-row items-center justify-between gap-2 px-2"
+            style={{ minHeight: TOP_BAR_HEIGHT }}
         >
             <Upright>
                 {hasFlash && (
@@ -37,6 +38,7 @@ export function TopBar() {
                     />
                 )}
             </Upright>
+            <LowStorageBanner />
             <Upright>
                 <IconButton
                     icon={LayoutGrid}

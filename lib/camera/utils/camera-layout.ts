@@ -1,4 +1,4 @@
-export interface Size {
+interface Size {
     width: number;
     height: number;
 }
@@ -17,10 +17,8 @@ const PHOTO_SHAPE = 3 / 4;
 export function layOutCamera(screen: Size) {
     const height = Math.min(screen.width / PHOTO_SHAPE, screen.height - MIN_SHUTTER_BAR_HEIGHT);
     const spare = screen.height - height - MIN_SHUTTER_BAR_HEIGHT - TOP_BAR_HEIGHT;
-    const barTop = Math.max(0, Math.floor(spare / 4));
     return {
-        barTop,
-        previewTop: spare < 0 ? 0 : barTop + TOP_BAR_HEIGHT,
+        previewTop: spare < 0 ? 0 : TOP_BAR_HEIGHT + Math.floor(spare / 4),
         preview: { width: height * PHOTO_SHAPE, height },
     };
 }

@@ -3,7 +3,7 @@ import type { CameraStore } from '../stores/camera-store';
 import { createLatestSender } from './latest-sender';
 import { biasFor, clamp, exposureRangeOf } from './ranges';
 
-export const FOCUS_SQUARE_MS = 1500;
+const FOCUS_SQUARE_MS = 1500;
 
 /** Zoom, exposure and focus. The store holds what she chose, and the running lens follows it. */
 export function createLensControls(store: CameraStore) {

@@ -9,6 +9,11 @@
     scrollbar-width: none;
 }
 
+/* react-native-web paints the thumb of a switch that is on teal, whatever `thumbColor` says. */
+.phone div:has(+ input[role="switch"]) {
+    background-image: linear-gradient(white, white);
+}
+
 .phone-screen {
     position: absolute;
     inset: 0;

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { useI18n } from '@/hooks/use-i18n';
 import { useExport } from '@/lib/sharing/hooks/use-export';
 import { useShare } from '@/lib/sharing/hooks/use-share';
+import { useSingleRun } from '@/lib/sharing/hooks/use-single-run';
 import { openTagSheet } from '@/lib/tagging/stores/tag-sheet';
 import { palettes } from '@/theme/colors';
 import { useColors } from '@/theme/use-colors';
-import { useSingleRun } from '../hooks/use-single-run';
 import { ActionButton } from './action-button';
 import { DeletePhotosDialog } from './delete-photos-dialog';
 
@@ -29,13 +29,17 @@ export function PhotoActions({ photoIds, tone, onDone }: Props) {
     const { t } = useI18n();
     const share = useShare();
     const exportPhotos = useExport();
-    const sharing = useSingleRun(async () => {
-        if (await share(photoIds)) onDone?.('share');
-    });
-    const exporting = useSingleRun(async () => {
-        if (await exportPhotos(photoIds)) onDone?.('export');
-    });
+    const sharing = useSingleRun();
+    const exporting = useSingleRun();
     const [idsToDelete, setIdsToDelete] = useState<readonly string[]>();
+
+    async function shareThese() {
+        if (await share(photoIds)) onDone?.('share');
+    }
+
+    async function exportThese() {
+        if (await exportPhotos(photoIds)) onDone?.('export');
+    }
 
     const colors = useColors();
     const color = tone === 'photo' ? palettes.dark.foreground : colors.tint;
@@ -57,7 +61,7 @@ export function PhotoActions({ photoIds, tone, onDone }: Props) {
                 color={color}
                 disabled={disabled}
                 isBusy={sharing.isRunning}
-                onPress={sharing.run}
+                onPress={() => sharing.run(shareThese)}
             />
             <ActionButton
                 icon={Download}
@@ -65,7 +69,7 @@ export function PhotoActions({ photoIds, tone, onDone }: Props) {
                 color={color}
                 disabled={disabled}
                 isBusy={exporting.isRunning}
-                onPress={exporting.run}
+                onPress={() => exporting.run(exportThese)}
             />
             <ActionButton
                 icon={Trash}

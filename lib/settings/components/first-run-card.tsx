@@ -32,7 +32,12 @@ export function FirstRunCard() {
             >
                 <View className="items-center gap-1">
                     <Logo size={isTall ? 160 : 64} />
-                    <Text role="heading" variant="largeTitle" tone="white">
+                    <Text
+                        role="heading"
+                        variant="largeTitle"
+                        tone="white"
+                        className={isTall ? 'mt-5' : 'mt-0'}
+                    >
                         {t('settings.firstRun.title')}
                     </Text>
                     <Text variant="subhead" className="text-center text-white/70">

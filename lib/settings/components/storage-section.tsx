@@ -8,6 +8,7 @@ import { Text } from '@/components/text';
 import { useCatalogValue } from '@/hooks/use-catalog';
 import { useI18n } from '@/hooks/use-i18n';
 import { useExport } from '@/lib/sharing/hooks/use-export';
+import { useSingleRun } from '@/lib/sharing/hooks/use-single-run';
 import { SettingsRow } from './settings-row';
 
 export function StorageSection() {
@@ -18,6 +19,18 @@ export function StorageSection() {
     const unexportedCount = useCatalogValue((catalog) => catalog.count('unexported'));
     const megabytes = useCatalogValue((catalog) => toMegabytes(catalog.totalBytes()));
     const [isOfferingAgain, setIsOfferingAgain] = useState(false);
+    // One for both buttons: on a small phone "Export again" appears right under her finger.
+    const { run } = useSingleRun();
+
+    async function exportAll() {
+        if (unexportedCount > 0) await exportPhotos('unexported');
+        else setIsOfferingAgain(true);
+    }
+
+    async function exportAgain() {
+        setIsOfferingAgain(false);
+        await exportPhotos('all');
+    }
 
     function describeBackup() {
         if (isLoading) return t('common.loading');
@@ -51,19 +64,14 @@ export function StorageSection() {
                 size="wide"
                 label={t('settings.backup.exportAll')}
                 disabled={isLoading || count === 0}
-                onPress={() =>
-                    unexportedCount > 0 ? exportPhotos('unexported') : setIsOfferingAgain(true)
-                }
+                onPress={() => run(exportAll)}
             />
             {isOfferingAgain && (
                 <ConfirmDialog
                     title={t('settings.backup.again.title')}
                     message={t('settings.backup.again.message')}
                     confirmLabel={t('settings.backup.again.confirm')}
-                    onConfirm={() => {
-                        setIsOfferingAgain(false);
-                        exportPhotos('all');
-                    }}
+                    onConfirm={() => run(exportAgain)}
                     onCancel={() => setIsOfferingAgain(false)}
                 />
             )}

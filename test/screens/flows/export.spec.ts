@@ -52,6 +52,7 @@ test('a partial failure reports "Exported 2 of 3" and keeps the selection', asyn
 test('Export all twice: each photo arrives once, with its original bytes, unless she insists', async ({
     page,
     app,
+    touch,
 }) => {
     const { photoIds } = await app.open({
         photos: [
@@ -62,18 +63,40 @@ test('Export all twice: each photo arrives once, with its original bytes, unless
     });
     const originals = await hashesOfOriginals(page, photoIds);
     await app.goTo('Settings');
-    const exportAll = page.getByRole('button', { name: 'Export all' });
+    // Any sooner, a tap would count as the second half of a double tap.
+    const tapAfterAPause = (name) =>
+        touch.hold().then(() => page.getByRole('button', { name }).tap());
 
-    await exportAll.tap();
+    await tapAfterAPause('Export all');
     await expect(page.getByText('Exported 3 photos')).toBeVisible();
-    await exportAll.tap();
+    await tapAfterAPause('Export all');
     await page.getByRole('button', { name: 'Cancel' }).tap();
     expect(await arrivedHashes(page)).toEqual(originals);
     expect(await app.listFiles('cacheFolder')).toEqual([]);
 
-    await exportAll.tap();
-    await page.getByRole('button', { name: 'Export again' }).tap();
+    await tapAfterAPause('Export all');
+    await tapAfterAPause('Export again');
     await expect.poll(() => arrivedHashes(page)).toEqual([...originals, ...originals]);
+});
+
+test('a double tap on Export all does not also answer its question', async ({
+    page,
+    app,
+    touch,
+}) => {
+    await app.open({ photos: [{ exported: true }] });
+    await app.goTo('Settings');
+    // With the clock held still, any two taps are a double tap, however busy the machine is.
+    await page.evaluate(() => {
+        const now = performance.now();
+        performance.now = () => now;
+    });
+    await page.getByRole('button', { name: 'Export all' }).tap();
+    await page.getByRole('button', { name: 'Export again' }).tap();
+    await touch.hold();
+
+    await expect(page.getByText('Export everything again?')).toBeVisible();
+    expect(await arrivedHashes(page)).toEqual([]);
 });
 
 test('progress outlives its screen, Stop ends it, and Export all takes the rest', async ({

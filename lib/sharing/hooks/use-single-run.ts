@@ -5,7 +5,7 @@ import { useForeground } from '@/hooks/use-foreground';
 const DOUBLE_TAP_MS = 500;
 
 /** For work that a second tap must not repeat. */
-export function useSingleRun(work: () => Promise<void>) {
+export function useSingleRun() {
     const [isRunning, setIsRunning] = useState(false);
     const lastStart = useRef(Number.NEGATIVE_INFINITY);
 
@@ -15,7 +15,7 @@ export function useSingleRun(work: () => Promise<void>) {
         if (isInFront) setIsRunning(false);
     }, [isInFront]);
 
-    function run() {
+    function run(work: () => Promise<unknown>) {
         if (isRunning || performance.now() - lastStart.current < DOUBLE_TAP_MS) return;
         lastStart.current = performance.now();
         setIsRunning(true);

@@ -1,0 +1,72 @@
+import { expect, test } from '../common/fixtures';
+import { openFromLibrary } from '../common/library';
+import { pressShutter, suggestionCards, tagAsNewChild, untilAnalysed } from '../common/suggestions';
+
+const UNANALYSED_MIA = { faces: ['Mia'], unanalyzed: true, daysAgo: 1 };
+const TAGGED_MIA = { ...UNANALYSED_MIA, tags: ['Mia'] };
+
+test('check 7: a new photo of Mia brings a suggestion, and Accept tags it', async ({
+    app,
+    page,
+    touch,
+}) => {
+    const button = (name: string) => page.getByRole('button', { name, exact: true });
+    async function shootMia(take: number) {
+        await app.showShot({ children: ['Mia'], take });
+        return pressShutter(page, app);
+    }
+
+    await app.open();
+    const firstIds = [await shootMia(1), await shootMia(2), await shootMia(3)];
+    await button('Library').tap();
+    await tagAsNewChild(page, touch, firstIds, 'Mia');
+    await button('Back').tap();
+    const photoId = await shootMia(4);
+    await untilAnalysed(app);
+
+    await button('Library').tap();
+    await button('Suggestions, 1 to review').tap();
+    await expect(suggestionCards(page, 'Mia')).toHaveCount(1);
+    expect((await app.entries())[0].tags).toEqual([]);
+    await button('Accept').tap();
+    await expect(suggestionCards(page)).toContainText('Accepted');
+    expect((await app.entries())[0].tags).toMatchObject([{ photoId, source: 'suggestion' }]);
+    await button('Back').tap();
+    await expect(button('Suggestions')).toBeVisible();
+});
+
+test('check 8: a photo already tagged with Mia gets no suggestion', async ({ app, page }) => {
+    // The untagged photo is the oldest, so its suggestion comes after every other analysis.
+    await app.open({ photos: [...Array(4).fill(TAGGED_MIA), UNANALYSED_MIA] });
+    await untilAnalysed(app);
+    await app.goTo('Suggestions');
+    await expect(suggestionCards(page, 'Mia')).toHaveCount(1);
+    expect((await app.entries()).slice(0, 4)).toMatchObject(
+        Array(4).fill({
+            photo: { analysisState: 'done' },
+            faces: [{ matchable: true }],
+            suggestions: [],
+        })
+    );
+});
+
+test('without the models she can still shoot and tag, and is told why photos wait', async ({
+    app,
+    page,
+    touch,
+}) => {
+    await app.open({ switches: { modelsFail: true } });
+    const photoIds = [await pressShutter(page, app), await pressShutter(page, app)];
+    await page.getByRole('button', { name: 'Library' }).tap();
+    await tagAsNewChild(page, touch, photoIds, 'Mia');
+    await openFromLibrary(page, 'Suggestions');
+    await expect(page.getByText('Face analysis couldn’t start')).toBeVisible();
+    await expect(page.getByText('2 photos waiting for analysis')).toBeVisible();
+    expect((await app.entries()).map(({ photo }) => photo.analysisAttempts)).toEqual([0, 0]);
+
+    await app.setSwitches({ modelsFail: false });
+    await page.getByRole('button', { name: 'Try again' }).tap();
+    await untilAnalysed(app);
+    await expect(page.getByRole('button', { name: 'Mia 2 of 3' })).toBeVisible();
+    await expect(page.getByText('waiting for analysis')).toBeHidden();
+});

@@ -1,0 +1,176 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, test } from '../common/fixtures';
+import { photoCell } from '../common/library';
+import { referencePhotos } from '../common/seeds';
+import { suggestionCards } from '../common/suggestions';
+import { centreOf } from '../common/touch';
+
+const EMPTY_STATE = 'No suggestions. Tag a few photos of each child to get started.';
+const REFERENCES = [...referencePhotos('Mia'), ...referencePhotos('Leo')];
+
+const photosOf = (name: string, count: number) => Array(count).fill({ faces: [name] });
+const button = (within: Page | Locator, name: string) =>
+    within.getByRole('button', { name, exact: true });
+const placesOf = async (cards: Locator) => Promise.all((await cards.all()).map(centreOf));
+
+async function openWith(app, photos) {
+    const seeded = await app.open({ photos: [...photos, ...REFERENCES] });
+    await app.goTo('Suggestions');
+    return seeded;
+}
+
+test('with no suggestions it says how to start, and who needs more photos', async ({
+    app,
+    page,
+}) => {
+    await app.open({
+        children: ['Noah'],
+        photos: [...referencePhotos('Mia'), ...referencePhotos('Leo', 2)],
+    });
+    await app.goTo('Suggestions');
+    await expect(page.getByText(EMPTY_STATE)).toBeVisible();
+    await expect(page.getByRole('button', { name: / of 3$/ })).toHaveCount(2);
+    await expect(button(page, 'Noah 0 of 3')).toBeVisible();
+    await button(page, 'Leo 2 of 3').tap();
+    await expect(page.getByRole('button', { name: /^Reference face/ })).toHaveCount(2);
+});
+
+test('she rejects one, accepts the rest for that child, and undoes it', async ({ app, page }) => {
+    const { childIds } = await openWith(app, [{ faces: ['Mia', 'Leo'] }, ...photosOf('Mia', 2)]);
+    const cards = suggestionCards(page, 'Mia');
+    await button(cards.nth(1), 'Reject').tap();
+    await expect(cards.nth(1)).toContainText('Rejected');
+    const before = await app.entries();
+
+    await button(page, 'Accept all for Mia').tap();
+    await expect(cards).toContainText(['Accepted', 'Rejected', 'Accepted']);
+    await expect(page.getByText('2 photos tagged with Mia')).toBeVisible();
+    await expect(button(suggestionCards(page, 'Leo'), 'Accept')).toBeEnabled();
+
+    await button(page, 'Undo').tap();
+    await expect(button(cards, 'Accept')).toHaveCount(2);
+    expect(await app.entries()).toEqual(before);
+
+    await app.restart();
+    expect(await app.entries(`suggested:${childIds.Mia}`)).toHaveLength(2);
+});
+
+test('Reject can be undone, and Undo goes after a few seconds', async ({ app, page }) => {
+    await openWith(app, photosOf('Mia', 1));
+    await button(page, 'Reject').tap();
+    await button(page, 'Undo').tap();
+    await button(page, 'Accept').tap();
+    await expect(button(page, 'Undo')).toBeVisible();
+    await expect(page.getByText(EMPTY_STATE)).toBeVisible();
+    await expect(button(page, 'Undo')).toBeHidden();
+    expect(await app.entries('untagged')).toEqual([]);
+});
+
+test('a double tap decides one card, and moves none', async ({ app, page, touch }) => {
+    await openWith(app, photosOf('Mia', 3));
+    const cards = suggestionCards(page);
+    await button(cards.first(), 'Accept').tap({ trial: true });
+    const places = await placesOf(cards);
+    const finger = await centreOf(button(cards.first(), 'Accept'));
+    await touch.tap(finger);
+    await touch.tap(finger);
+    await expect(cards.first()).toContainText('Accepted');
+    await touch.tap(finger);
+    await expect(page.getByText('2 suggestions left')).toBeVisible();
+    expect(await placesOf(cards)).toEqual(places);
+});
+
+test('suggestions that come and go in the background move no card', async ({ app, page }) => {
+    const { photoIds, childIds } = await openWith(app, [
+        { faces: ['Mia', 'Omar'], tags: ['Omar'] },
+        { faces: ['Mia'] },
+        { faces: ['Leo'] },
+    ]);
+    const cards = suggestionCards(page);
+    await button(page, 'Accept all for Mia').tap({ trial: true });
+    const places = await placesOf(cards);
+
+    // One photo of Mia loses its only tag, and Leo loses a reference.
+    await page.evaluate(
+        ([childId, photoId]) =>
+            Promise.all([
+                window.cubbyroll.catalog.deleteChild(childId),
+                window.cubbyroll.catalog.deletePhotos([photoId]),
+            ]),
+        [childIds.Omar, photoIds.at(-1)]
+    );
+    await expect(button(page, 'Show 1 new suggestion')).toBeVisible();
+    await expect(suggestionCards(page, 'Leo')).toContainText('No longer suggested');
+    expect(await placesOf(cards)).toEqual(places);
+
+    await button(page, 'Accept all for Mia').tap();
+    await expect(page.getByText('1 photo tagged with Mia')).toBeVisible();
+    await button(page, 'Show 1 new suggestion').tap();
+    await expect(cards).toHaveCount(1);
+    await expect(button(suggestionCards(page, 'Mia'), 'Accept')).toBeEnabled();
+});
+
+test('a long group is folded, and its heading stays in reach', async ({ app, page, touch }) => {
+    await openWith(app, photosOf('Mia', 22));
+    const showMore = button(page, 'Show more for Mia');
+    await expect(async () => {
+        await touch.drag({ x: 60, y: 700 }, { x: 60, y: 200 });
+        await expect(showMore).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+    await showMore.tap();
+    await expect(showMore).toBeHidden();
+    await expect(button(page, 'Accept all for Mia')).toBeInViewport();
+    await button(page, 'Accept all for Mia').tap();
+    await expect(page.getByText('22 photos tagged with Mia')).toBeVisible();
+});
+
+test('the crop opens the whole photo with that face marked', async ({ app, page }) => {
+    await openWith(app, [{ faces: ['Omar', 'Noah', 'Mia'], landscape: true }]);
+    await button(page, 'Show the whole photo').tap();
+    const dialog = page.getByRole('dialog', { name: 'Is this Mia?' });
+    const photo = await dialog.getByRole('img', { name: /face marked/ }).boundingBox();
+    const mark = await centreOf(dialog.getByTestId('face-frame'));
+    const { box } = (await app.entries())[0].faces[2];
+    expect(photo.width / photo.height).toBeCloseTo(4 / 3);
+    expect((mark.x - photo.x) / photo.width).toBeCloseTo(box.x + box.w / 2);
+    expect((mark.y - photo.y) / photo.height).toBeCloseTo(box.y + box.h / 2);
+
+    await button(dialog, 'Accept').tap();
+    await expect(dialog).toBeHidden();
+    await expect(suggestionCards(page)).toContainText('Accepted');
+});
+
+test('the last row leads to the children whom matching missed', async ({ app, page }) => {
+    const { photoIds } = await openWith(app, [{ faces: ['Mia', 'Omar'] }]);
+    await button(page, 'Accept').tap();
+    await page.getByRole('button', { name: '1 photo has more faces than tags' }).tap();
+    await expect(photoCell(page, photoIds[0])).toBeVisible();
+});
+
+test('an Accept that cannot be saved says so and leaves the card open', async ({ app, page }) => {
+    await openWith(app, photosOf('Mia', 1));
+    await app.setSwitches({ fullStorage: true });
+    await button(page, 'Accept').tap();
+    await expect(page.getByText('Not saved – storage full')).toBeVisible();
+    await expect(button(page, 'Accept')).toBeEnabled();
+    await expect(button(page, 'Undo')).toBeHidden();
+});
+
+test('removing a reference keeps its tag and withdraws what rested on it', async ({
+    app,
+    page,
+}) => {
+    const { childIds } = await app.open({ photos: [...photosOf('Mia', 1), ...REFERENCES] });
+    const references = page.getByRole('button', { name: /^Reference face/ });
+    await app.goTo('Child', { childId: childIds.Mia });
+    await expect(references).toHaveCount(3);
+    await references.first().tap();
+    await button(page, 'Remove reference').tap();
+    await expect(page.getByText('2 of 3')).toBeVisible();
+    await expect.poll(() => app.entries(`suggested:${childIds.Mia}`)).toEqual([]);
+
+    await app.restart();
+    await app.goTo('Child', { childId: childIds.Mia });
+    await expect(references).toHaveCount(2);
+    expect(await app.entries(`child:${childIds.Mia}`)).toHaveLength(3);
+});

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChildAvatar } from '@/components/child-avatar';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
+import { useCatalogValue } from '@/hooks/use-catalog';
 import { useI18n } from '@/hooks/use-i18n';
 import { MarkedPhoto } from '@/lib/suggestions/components/marked-photo';
 import type { Card } from '@/lib/suggestions/utils/card';
@@ -20,6 +21,8 @@ export function FaceInPhoto({ card, onClose, children }: PropsWithChildren<Props
     const { t, formatDay, formatTime } = useI18n();
     const { top, bottom } = useSafeAreaInsets();
     const { child, face, photo } = card;
+    // The avatar is there to compare with, and a face would always agree with itself.
+    const isAvatar = useCatalogValue((catalog) => catalog.avatarFace(child.id)?.id === face.id);
     const question = t('suggestions.question', { name: child.name });
     return (
         <Modal
@@ -51,7 +54,7 @@ export function FaceInPhoto({ card, onClose, children }: PropsWithChildren<Props
                 <MarkedPhoto photo={photo} box={face.box} />
                 <View className="gap-3 p-4">
                     <View className="flex-row items-center gap-3">
-                        <ChildAvatar child={child} size={44} />
+                        {!isAvatar && <ChildAvatar child={child} size={44} />}
                         <Text
                             role="heading"
                             variant="heading"

@@ -22,7 +22,7 @@ export function SuggestionsScreen() {
             <ScreenHeader title={t('suggestions.title')}>
                 {groups.length > 0 && arrivalCount > 0 && (
                     <Button
-                        fill="tinted"
+                        fill="grey"
                         icon={RefreshCw}
                         label={t('suggestions.arrivals', { count: arrivalCount })}
                         aria-label={t('suggestions.showArrivals', { count: arrivalCount })}

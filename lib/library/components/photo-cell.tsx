@@ -25,7 +25,7 @@ export const PhotoCell = memo(function PhotoCell({ photoId, date, isCompact, onP
     );
     const entry = useCatalogValue((catalog) => catalog.entry(photoId));
     const names = useCatalogValue((catalog) =>
-        entry?.tags.flatMap(({ childId }) => catalog.child(childId)?.name ?? []).join(', ')
+        (entry?.tags ?? []).flatMap(({ childId }) => catalog.child(childId)?.name ?? []).join(', ')
     );
     if (!entry) return <View className="flex-1" />;
 

@@ -6,7 +6,7 @@ import {
 } from 'expo-image-manipulator';
 import { type Bitmap, JPEG_QUALITY } from '@/lib/faces/images/bitmap';
 import { createImageOperations } from '@/lib/faces/images/image-operations';
-import { reductionStages } from '@/lib/faces/images/reduction-stages';
+import { getReductionStages } from '@/lib/faces/images/reduction-stages';
 import { deviceFiles } from './files';
 import { readImagePixels } from './image-pixels';
 
@@ -30,7 +30,7 @@ function toBitmap(image: ImageRef): Bitmap {
         cut({ x, y, width, height }, size) {
             const context = ImageManipulator.manipulate(image);
             context.crop({ originX: x, originY: y, width, height });
-            for (const stage of reductionStages({ width, height }, size)) context.resize(stage);
+            for (const stage of getReductionStages({ width, height }, size)) context.resize(stage);
             return render(context);
         },
         // The manipulator gives no pixels, so they pass through a small lossless file.

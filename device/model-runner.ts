@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { loadTensorflowModel } from 'react-native-fast-tflite';
-import { lengthOfShape, type ModelRunner } from '@/lib/faces/model-runner';
+import { countElements, type ModelRunner } from '@/lib/faces/model-runner';
 import { MODEL_ASSETS } from './model-assets';
 
 export const deviceModelRunner: ModelRunner = {
@@ -10,7 +10,7 @@ export const deviceModelRunner: ModelRunner = {
         if (!localUri) throw new Error(`The ${name} model is missing from the app`);
         const model = await loadTensorflowModel({ url: localUri }, []);
         return {
-            inputLength: lengthOfShape(model.inputs.flatMap(({ shape }) => shape)),
+            inputLength: countElements(model.inputs.flatMap(({ shape }) => shape)),
             async run(input) {
                 const outputs = await model.run([input.buffer]);
                 return outputs.map((output) => new Float32Array(output));

@@ -1,15 +1,10 @@
-import { analyzeToLine } from './faces/analyze-photo';
-import { listPhotos } from './faces/photo-folders';
-import { runCommand } from './faces/run-command';
+import { analyzeToJsonLine } from './faces/analyze-photo';
+import { listPhotos } from './faces/list-photos';
+import { reportFailure, runCommand } from './faces/run-command';
 
-runCommand('npm run -s faces:analyze -- FOLDER [FOLDER…]', async (...folders) => {
-    for (const file of folders.flatMap(listPhotos)) {
-        try {
-            console.log(await analyzeToLine(file));
-        } catch (error) {
-            // One damaged file does not cost the rest of the folder.
-            console.error(String(error));
-            process.exitCode = 1;
-        }
+runCommand('npm run -s faces:analyze -- DIRECTORY [DIRECTORY…]', async (...directories) => {
+    for (const file of directories.flatMap(listPhotos)) {
+        // A corrupt file is reported, and the remaining files are still analysed.
+        await analyzeToJsonLine(file).then(console.log, reportFailure);
     }
 });

@@ -1,18 +1,18 @@
 import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
-import { lengthOfShape, type ModelName, type ModelRunner } from '@/lib/faces/model-runner';
+import { countElements, type ModelName, type ModelRunner } from '@/lib/faces/model-runner';
 
 /** Runs the models on one WebAssembly thread, in a browser or in Node. */
 export function createLiteRtRunner(
-    wasmFolder: string,
-    urlOrBytesOf: (name: ModelName) => string | Uint8Array
+    wasmDirectory: string,
+    getModelSource: (name: ModelName) => string | Uint8Array
 ): ModelRunner {
     return {
         async load(name) {
-            await (getGlobalLiteRtPromise() ?? loadLiteRt(wasmFolder));
-            const model = await loadAndCompile(urlOrBytesOf(name), { accelerator: 'wasm' });
+            await (getGlobalLiteRtPromise() ?? loadLiteRt(wasmDirectory));
+            const model = await loadAndCompile(getModelSource(name), { accelerator: 'wasm' });
             const shape = model.getInputDetails().flatMap((input) => [...input.shape]);
             return {
-                inputLength: lengthOfShape(shape),
+                inputLength: countElements(shape),
                 async run(values) {
                     const input = new Tensor(values, shape);
                     const outputs = await model.run([input]).finally(() => input.delete());

@@ -4,24 +4,24 @@ import { createTimeSlicer } from '@/utils/time-slicer';
 import fitted from './calibration.json';
 import type { FaceEngine } from './face-engine';
 import { type FaceModels, findFaces, loadFaceModels } from './find-faces';
-import { pixelsWithin, type Region, type Size, squareAround, squareWithin } from './geometry';
+import { clampRegion, clampSquare, getEnclosingSquare, type Region, type Size } from './geometry';
 import { type Bitmap, saveRegion, withBitmap } from './images/bitmap';
 import type { ImageOperations } from './images/image-operations';
 import type { ModelRunner } from './model-runner';
-import { type Calibration, calibrate, decodeProjection } from './steps/calibrate';
+import { type Calibration, calibrateFeatures, decodeProjection } from './steps/calibrate';
 
-/** Raise it when the embedder or the alignment changes. A new calibration brings its own id. */
-const PIPELINE_VERSION = 1;
+/** Increment when the embedder or the alignment changes. A new calibration has its own `id`. */
+const PIPELINE_VERSION = 2;
 const CROP_SIZE = { width: 192, height: 192 };
 /** Of the face's box: hair and chin stay inside a round avatar. */
 const CROP_FACTOR = 1.6;
 
-interface EngineParts {
+interface EngineDependencies {
     models: ModelRunner;
     images: Pick<ImageOperations, 'open' | 'discard'>;
 }
 
-export function createFaceEngine({ models, images }: EngineParts): FaceEngine {
+export function createFaceEngine({ models, images }: EngineDependencies): FaceEngine {
     let loading: Promise<{ faceModels: FaceModels; calibration: Calibration }> | undefined;
 
     function load() {
@@ -41,17 +41,19 @@ export function createFaceEngine({ models, images }: EngineParts): FaceEngine {
 
     async function describeFaces(photo: Bitmap): Promise<AnalyzedFace[]> {
         const { faceModels, calibration } = await load();
-        const found = await findFaces(faceModels, photo, createTimeSlicer());
+        const yieldControl = createTimeSlicer();
+        const found = await findFaces(faceModels, photo, yieldControl);
         const faces: AnalyzedFace[] = [];
         try {
             for (const { box, features, matchable } of found) {
-                const cropRegion = squareWithin(squareAround(box, CROP_FACTOR), photo);
+                const cropRegion = clampSquare(getEnclosingSquare(box, CROP_FACTOR), photo);
                 faces.push({
-                    box: toFractions(box, photo),
-                    embedding: calibrate(features, calibration),
+                    box: normalizeBox(box, photo),
+                    embedding: calibrateFeatures(features, calibration),
                     matchable,
                     cropUri: await saveRegion(photo, cropRegion, CROP_SIZE),
                 });
+                await yieldControl();
             }
             return faces;
         } catch (error) {
@@ -71,8 +73,8 @@ export function createFaceEngine({ models, images }: EngineParts): FaceEngine {
     };
 }
 
-function toFractions(region: Region, photo: Size): Box {
-    const { x, y, width, height } = pixelsWithin(region, photo);
+function normalizeBox(region: Region, photo: Size): Box {
+    const { x, y, width, height } = clampRegion(region, photo);
     return {
         x: x / photo.width,
         y: y / photo.height,

@@ -1,12 +1,12 @@
 import type { Region } from './geometry';
 import type { Bitmap } from './images/bitmap';
-import type { Pause } from './images/model-input';
+import type { YieldControl } from './images/model-input';
 import type { Model, ModelName, ModelRunner } from './model-runner';
-import { alignFace, alignmentOf } from './steps/align';
+import { alignFace, fitAlignment } from './steps/align';
 import { confirmFaces } from './steps/confirm';
 import { detectCandidates } from './steps/detect';
 import { embedFaces, FACES_PER_RUN } from './steps/embed';
-import { isMatchable } from './steps/quality';
+import { isMatchable, measureQuality } from './steps/quality';
 
 export type FaceModels = Record<ModelName, Model>;
 
@@ -29,18 +29,22 @@ export async function loadFaceModels(runner: ModelRunner): Promise<FaceModels> {
 export async function findFaces(
     { detector, confirmer, embedder }: FaceModels,
     photo: Bitmap,
-    pause: Pause
+    yieldControl: YieldControl
 ): Promise<FoundFace[]> {
-    const candidates = await detectCandidates(detector, photo, pause);
-    const located = await confirmFaces(confirmer, photo, candidates, pause);
+    const candidates = await detectCandidates(detector, photo, yieldControl);
+    const located = await confirmFaces(confirmer, photo, candidates, yieldControl);
     located.sort((a, b) => a.box.x - b.box.x);
 
     const found: FoundFace[] = [];
     for (let first = 0; first < located.length; first += FACES_PER_RUN) {
         const batch = [];
         for (const face of located.slice(first, first + FACES_PER_RUN)) {
-            const aligned = await alignFace(photo, alignmentOf(face.landmarks), pause);
-            batch.push({ aligned, box: face.box, matchable: isMatchable(face) });
+            const aligned = await alignFace(photo, fitAlignment(face.landmarks), yieldControl);
+            batch.push({
+                aligned,
+                box: face.box,
+                matchable: isMatchable(measureQuality(face.landmarks, aligned)),
+            });
         }
         found.push(...(await embedFaces(embedder, batch)));
     }

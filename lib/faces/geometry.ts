@@ -11,13 +11,13 @@ export interface Size {
 /** In pixels, where the top left pixel spans 0 to 1. */
 export interface Region extends Point, Size {}
 
-export function wholeOf({ width, height }: Size): Region {
+export function getFullRegion({ width, height }: Size): Region {
     return { x: 0, y: 0, width, height };
 }
 
 /** The square with the region's centre, and `factor` times its longer side. */
-export function squareAround(region: Region, factor: number): Region {
-    const side = longSideOf(region) * factor;
+export function getEnclosingSquare(region: Region, factor: number): Region {
+    const side = getLongSide(region) * factor;
     return {
         x: region.x + (region.width - side) / 2,
         y: region.y + (region.height - side) / 2,
@@ -26,8 +26,8 @@ export function squareAround(region: Region, factor: number): Region {
     };
 }
 
-/** The whole pixels of `bounds` that the region touches, or the nearest if it touches none. */
-export function pixelsWithin(region: Region, bounds: Size): Region {
+/** Rounds `region` outward to integers and clips it to `bounds`. At least 1×1. */
+export function clampRegion(region: Region, bounds: Size): Region {
     const x = clamp(Math.floor(region.x), 0, bounds.width - 1);
     const y = clamp(Math.floor(region.y), 0, bounds.height - 1);
     return {
@@ -38,8 +38,8 @@ export function pixelsWithin(region: Region, bounds: Size): Region {
     };
 }
 
-/** A square of whole pixels, moved, and shrunk if need be, until it lies inside `bounds`. */
-export function squareWithin(square: Region, bounds: Size): Region {
+/** Rounds `square` to integers and translates it into `bounds`, shrinking it only if too large. */
+export function clampSquare(square: Region, bounds: Size): Region {
     const side = clamp(Math.round(square.width), 1, Math.min(bounds.width, bounds.height));
     const inset = (square.width - side) / 2;
     return {
@@ -50,7 +50,7 @@ export function squareWithin(square: Region, bounds: Size): Region {
     };
 }
 
-/** In whole pixels, and never empty. */
+/** Rounded to integers, and at least 1×1. */
 export function scaleSize({ width, height }: Size, factor: number): Size {
     return {
         width: Math.max(1, Math.round(width * factor)),
@@ -58,28 +58,18 @@ export function scaleSize({ width, height }: Size, factor: number): Size {
     };
 }
 
-export function longSideOf({ width, height }: Size): number {
+export function getLongSide({ width, height }: Size): number {
     return Math.max(width, height);
 }
 
-/** How much of the smaller region the other one covers, from 0 to 1. */
-export function overlapOf(a: Region, b: Region): number {
-    const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
-    const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
-    if (width <= 0 || height <= 0) return 0;
-    return (width * height) / Math.min(a.width * a.height, b.width * b.height);
+export function getArea({ width, height }: Size): number {
+    return width * height;
 }
 
-/** Best first, leaving out each that overlaps a better one by more than `maxOverlap`. */
-export function withoutDuplicates<Found extends { box: Region; score: number }>(
-    found: readonly Found[],
-    maxOverlap: number
-): Found[] {
-    const kept: Found[] = [];
-    for (const next of [...found].sort((a, b) => b.score - a.score)) {
-        if (kept.every(({ box }) => overlapOf(box, next.box) <= maxOverlap)) kept.push(next);
-    }
-    return kept;
+export function getIntersectionArea(a: Region, b: Region): number {
+    const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
+    const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
+    return Math.max(0, width) * Math.max(0, height);
 }
 
 function clamp(value: number, min: number, max: number): number {

@@ -2,7 +2,7 @@
 export type ModelName = 'detector' | 'confirmer' | 'embedder';
 
 export interface Model {
-    /** How many numbers its one input holds. */
+    /** Element count of the model's single input tensor. */
     readonly inputLength: number;
     /** One run at a time. The next run may overwrite the outputs. */
     run(input: Float32Array<ArrayBuffer>): Promise<Float32Array[]>;
@@ -24,17 +24,17 @@ export async function runModel<Name extends string>(
     // Given a buffer of another size, the phone's runtime silently runs on the previous input.
     const length = input.buffer.byteLength / Float32Array.BYTES_PER_ELEMENT;
     if (length !== model.inputLength) {
-        throw new Error(`The model takes ${model.inputLength} numbers, not ${length}`);
+        throw new Error(`Model input has length ${length}, expected ${model.inputLength}`);
     }
     const outputs = await model.run(input);
-    const named = Object.entries(outputLengths).map(([name, wanted]) => {
-        const output = outputs.find((candidate) => candidate.length === wanted);
-        if (!output) throw new Error(`The model gave no ${name} of ${wanted} numbers`);
+    const named = Object.entries(outputLengths).map(([name, expectedLength]) => {
+        const output = outputs.find((candidate) => candidate.length === expectedLength);
+        if (!output) throw new Error(`Model has no output "${name}" of length ${expectedLength}`);
         return [name, output.slice()];
     });
     return Object.fromEntries(named);
 }
 
-export function lengthOfShape(shape: Iterable<number>): number {
+export function countElements(shape: Iterable<number>): number {
     return [...shape].reduce((product, size) => product * size, 1);
 }

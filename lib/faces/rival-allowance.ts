@@ -1,5 +1,8 @@
+import calibration from './calibration.json';
+
 /**
  * How much lower a child's own face scores against a centroid of one or of two references than
  * against a centroid of three. A rival with so few references has its score raised by this.
  */
-export const RIVAL_ALLOWANCE: { readonly 1: number; readonly 2: number } = { 1: 0.06, 2: 0.02 };
+export const RIVAL_ALLOWANCE: { readonly 1: number; readonly 2: number } =
+    calibration.rivalAllowance;

@@ -1,6 +1,6 @@
 import type { Point, Region } from './geometry';
 
-/** A turn, a scaling and a shift: (x, y) becomes (a·x − b·y + dx, b·x + a·y + dy). */
+/** A 2D similarity transform: (x, y) maps to (a·x − b·y + dx, b·x + a·y + dy). */
 export interface Transform {
     a: number;
     b: number;
@@ -12,42 +12,54 @@ export function applyTransform({ a, b, dx, dy }: Transform, { x, y }: Point): Po
     return { x: a * x - b * y + dx, y: b * x + a * y + dy };
 }
 
-export function scaleOf({ a, b }: Transform): number {
+export function getScale({ a, b }: Transform): number {
     return Math.hypot(a, b);
 }
 
-/** Lays a model's input of `side` pixels over an upright square. */
-export function transformOnto(square: Region, side: number): Transform {
-    return { a: square.width / side, b: 0, dx: square.x, dy: square.y };
+/** In radians, clockwise on screen. */
+export function getRotation({ a, b }: Transform): number {
+    return Math.atan2(b, a);
 }
 
-/** The upright square that holds a transformed input of `side` pixels. */
-export function boundsOf(transform: Transform, side: number): Region {
+/** Maps a `side`×`side` model input onto `square`, rotated by `angle` radians about its centre. */
+export function createSquareTransform(square: Region, side: number, angle = 0): Transform {
+    const a = (Math.cos(angle) * square.width) / side;
+    const b = (Math.sin(angle) * square.width) / side;
+    return {
+        a,
+        b,
+        dx: square.x + (square.width - (a - b) * side) / 2,
+        dy: square.y + (square.width - (a + b) * side) / 2,
+    };
+}
+
+/** The axis-aligned bounding box of a `side`×`side` model input after `transform`. */
+export function getTransformedBounds(transform: Transform, side: number): Region {
     const centre = applyTransform(transform, { x: side / 2, y: side / 2 });
     const extent = (Math.abs(transform.a) + Math.abs(transform.b)) * side;
     return { x: centre.x - extent / 2, y: centre.y - extent / 2, width: extent, height: extent };
 }
 
-/** The transform that brings each `from` nearest to its `to`, by least squares. */
+/** The least-squares transform from each `from` to its `to`. */
 export function fitTransform(pairs: readonly { from: Point; to: Point }[]): Transform {
-    const fromCentre = centreOf(pairs.map(({ from }) => from));
-    const toCentre = centreOf(pairs.map(({ to }) => to));
-    let along = 0;
-    let across = 0;
-    let spread = 0;
+    const fromCentre = getCentroid(pairs.map(({ from }) => from));
+    const toCentre = getCentroid(pairs.map(({ to }) => to));
+    let dotSum = 0;
+    let crossSum = 0;
+    let squaredNormSum = 0;
     for (const { from, to } of pairs) {
         const x = from.x - fromCentre.x;
         const y = from.y - fromCentre.y;
-        along += x * to.x + y * to.y;
-        across += x * to.y - y * to.x;
-        spread += x * x + y * y;
+        dotSum += x * to.x + y * to.y;
+        crossSum += x * to.y - y * to.x;
+        squaredNormSum += x * x + y * y;
     }
-    const unshifted = { a: along / spread, b: across / spread, dx: 0, dy: 0 };
-    const moved = applyTransform(unshifted, fromCentre);
-    return { ...unshifted, dx: toCentre.x - moved.x, dy: toCentre.y - moved.y };
+    const linearPart = { a: dotSum / squaredNormSum, b: crossSum / squaredNormSum, dx: 0, dy: 0 };
+    const mappedCentre = applyTransform(linearPart, fromCentre);
+    return { ...linearPart, dx: toCentre.x - mappedCentre.x, dy: toCentre.y - mappedCentre.y };
 }
 
-function centreOf(points: readonly Point[]): Point {
+function getCentroid(points: readonly Point[]): Point {
     return {
         x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
         y: points.reduce((sum, { y }) => sum + y, 0) / points.length,

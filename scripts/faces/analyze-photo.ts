@@ -2,16 +2,14 @@ import { createFaceEngine } from '@/lib/faces/create-face-engine';
 import { nodeImageOperations } from './node-image-operations';
 import { nodeModelRunner } from './node-model-runner';
 
-export const nodeEngine = createFaceEngine({
+const nodeEngine = createFaceEngine({
     models: nodeModelRunner,
     images: nodeImageOperations,
 });
 
 /** The app's analysis of a photo as one line of JSON, without the crops. */
-export async function analyzeToLine(file: string): Promise<string> {
-    const { faces } = await nodeEngine.analyze(file).catch((cause) => {
-        throw new Error(`Cannot analyse ${file}: ${cause.message}`, { cause });
-    });
+export async function analyzeToJsonLine(file: string): Promise<string> {
+    const { faces } = await nodeEngine.analyze(file);
     await Promise.all(faces.map(({ cropUri }) => nodeImageOperations.discard(cropUri)));
     return JSON.stringify({
         file,

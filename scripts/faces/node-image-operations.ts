@@ -7,13 +7,16 @@ import { type Bitmap, JPEG_QUALITY } from '@/lib/faces/images/bitmap';
 import { createImageOperations } from '@/lib/faces/images/image-operations';
 import { describePixels } from '@/lib/faces/images/pixels';
 
-// One thread and no memory of earlier photos, so that timings and memory figures are honest.
+// Single-threaded and uncached, so that benchmarks measure one core and no retained images.
 sharp.concurrency(1);
 sharp.cache(false);
 
 /** Its URIs are plain paths. */
 export const nodeImageOperations = createImageOperations({
-    decode: (path) => render(sharp(path).autoOrient().removeAlpha().toColourspace('srgb')),
+    decode: (path) =>
+        render(sharp(path).autoOrient().removeAlpha().toColourspace('srgb')).catch((cause) => {
+            throw new Error(`Cannot decode ${path}: ${cause.message}`, { cause });
+        }),
     discard: (path) => rm(path),
 });
 

@@ -4,7 +4,7 @@ import { compileFunction } from 'node:vm';
 import { createLiteRtRunner } from '@/dev/stand-ins/model-litert';
 import { MODEL_FILES } from './model-files';
 
-const WASM_FOLDER = join(dirname(require.resolve('@litertjs/core/package.json')), 'wasm');
+const WASM_DIRECTORY = join(dirname(require.resolve('@litertjs/core/package.json')), 'wasm');
 
 // LiteRT.js expects a page or a web worker, so Node poses as a worker with no graphics card.
 Object.assign(globalThis, {
@@ -16,7 +16,7 @@ Object.assign(globalThis, {
     },
     importScripts(path: string) {
         const source = `${readFileSync(path, 'utf8')}\nself.ModuleFactory = ModuleFactory;`;
-        compileFunction(source, ['require', '__dirname'])(require, WASM_FOLDER);
+        compileFunction(source, ['require', '__dirname'])(require, WASM_DIRECTORY);
     },
 });
 const adapter = { limits: {}, features: new Set(), requestDevice: () => null };
@@ -24,6 +24,6 @@ Object.defineProperty(globalThis, 'navigator', {
     value: { gpu: { requestAdapter: () => adapter } },
 });
 
-export const nodeModelRunner = createLiteRtRunner(WASM_FOLDER, (name) =>
+export const nodeModelRunner = createLiteRtRunner(WASM_DIRECTORY, (name) =>
     readFileSync(MODEL_FILES[name])
 );

@@ -1,12 +1,18 @@
-/** Runs a command that takes folders, and turns a failure into one line and an exit code. */
-export function runCommand(
+/** Calls `command` with the command-line arguments. An error prints its message and exits with 1. */
+export async function runCommand(
     usage: string,
-    command: (folder: string, ...more: string[]) => Promise<void>
-): void {
-    const [folder, ...more] = process.argv.slice(2);
-    const running = folder ? command(folder, ...more) : Promise.reject(`Usage: ${usage}`);
-    running.catch((error) => {
-        console.error(String(error));
-        process.exitCode = 1;
-    });
+    command: (directory: string, ...otherDirectories: string[]) => Promise<void>
+): Promise<void> {
+    try {
+        const [directory, ...otherDirectories] = process.argv.slice(2);
+        if (!directory) throw new Error(`Usage: ${usage}`);
+        await command(directory, ...otherDirectories);
+    } catch (error) {
+        reportFailure(error);
+    }
+}
+
+export function reportFailure(error: unknown): void {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
 }

@@ -1,8 +1,9 @@
 import type { Thumbnailer } from '@/lib/catalog/catalog';
-import { longSideOf, scaleSize, wholeOf } from '../geometry';
+import { createSerialQueue } from '@/utils/serial-queue';
+import { getFullRegion, getLongSide, scaleSize } from '../geometry';
 import { type Bitmap, saveRegion, withBitmap } from './bitmap';
 
-/** Half a 12-megapixel photo's side: 12 MB in place of 48, reached in one clean step. */
+/** Half the long side of a 12-megapixel photo: one 2:1 downscale, and 12 MB instead of 48. */
 const WORKING_SIDE = 2016;
 
 /** What each platform provides. */
@@ -18,25 +19,22 @@ export interface ImageOperations extends Thumbnailer, Pick<ImageLibrary, 'discar
     open(photoUri: string): Promise<Bitmap>;
 }
 
-/** Thumbnails and analysis take turns, so that only one photo is ever held at full size. */
+/** Decoding is serialized, so that at most one full-size bitmap is in memory. */
 export function createImageOperations({ decode, discard }: ImageLibrary): ImageOperations {
-    let lastTurn: Promise<unknown> = Promise.resolve();
+    const decodeQueue = createSerialQueue();
 
     function withFullSize<Result>(uri: string, work: (photo: Bitmap) => Promise<Result>) {
-        const start = () => withBitmap(decode(uri), work);
-        const turn = lastTurn.then(start, start);
-        lastTurn = turn;
-        return turn;
+        return decodeQueue.run(() => withBitmap(decode(uri), work));
     }
 
     return {
         discard,
         resize: (uri, size) =>
-            withFullSize(uri, (photo) => saveRegion(photo, wholeOf(photo), size)),
+            withFullSize(uri, (photo) => saveRegion(photo, getFullRegion(photo), size)),
         open: (uri) =>
             withFullSize(uri, (photo) => {
-                const factor = Math.min(1, WORKING_SIDE / longSideOf(photo));
-                return photo.cut(wholeOf(photo), scaleSize(photo, factor));
+                const factor = Math.min(1, WORKING_SIDE / getLongSide(photo));
+                return photo.cut(getFullRegion(photo), scaleSize(photo, factor));
             }),
     };
 }

@@ -1,32 +1,37 @@
-import { pixelsWithin, type Region, scaleSize } from '../geometry';
+import { clampRegion, type Region, scaleSize } from '../geometry';
 import { applyTransform, type Transform } from '../transform';
 import { type Bitmap, readRegion } from './bitmap';
-import { CHANNELS, LEVELS_PER_UNIT, type Pause, ROWS_PER_BAND } from './model-input';
+import { CHANNELS, LEVELS_PER_UNIT, ROWS_PER_BAND, type YieldControl } from './model-input';
 import type { Pixels } from './pixels';
 
-/** A small part of a photo, which the image library has reduced for us. */
+/** A region of a photo, downscaled by the native image library. */
 export interface Patch {
-    /** Where it lies in the photo. */
+    /** In photo coordinates. */
     region: Region;
     pixels: Pixels;
 }
 
-/** Reads what the photo has of `wanted`, reduced by `factor` but never enlarged. */
-export async function readPatch(photo: Bitmap, wanted: Region, factor: number): Promise<Patch> {
-    const region = pixelsWithin(wanted, photo);
+/** Reads `bounds`, clipped to `photo` and scaled by `factor` (at most 1). */
+export async function readPatch(photo: Bitmap, bounds: Region, factor: number): Promise<Patch> {
+    const region = clampRegion(bounds, photo);
     const pixels = await readRegion(photo, region, scaleSize(region, Math.min(1, factor)));
     return { region, pixels };
 }
 
 /**
- * A model's square input, each pixel taken from where `toPhoto` puts it. Image libraries cannot
- * turn and shift by fractions of a pixel, which the models need. The patch's edge is repeated.
+ * Warps `patch` into a `side`×`side` model input by bilinear sampling, clamped at the edges.
+ * `toPhoto` maps input to photo coordinates. The native image library has no subpixel warp.
  */
-export async function samplePatch(patch: Patch, toPhoto: Transform, side: number, pause: Pause) {
+export async function samplePatch(
+    patch: Patch,
+    toPhoto: Transform,
+    side: number,
+    yieldControl: YieldControl
+) {
     const input = new Float32Array(side * side * CHANNELS);
     for (let row = 0; row < side; row++) {
         sampleRow(patch, toPhoto, side, row, input);
-        if ((row + 1) % ROWS_PER_BAND === 0) await pause();
+        if ((row + 1) % ROWS_PER_BAND === 0) await yieldControl();
     }
     return input;
 }
@@ -39,7 +44,7 @@ function sampleRow(
     input: Float32Array
 ) {
     const { bytes, bytesPerPixel, width, height } = pixels;
-    const colours = [pixels.red, pixels.green, pixels.blue];
+    const channelOffsets = [pixels.red, pixels.green, pixels.blue];
     const scaleX = width / region.width;
     const scaleY = height / region.height;
     const start = applyTransform(toPhoto, { x: 0.5, y: row + 0.5 });
@@ -49,7 +54,7 @@ function sampleRow(
     const stepY = toPhoto.b * scaleY;
     const lastX = width - 1;
     const lastY = height - 1;
-    let to = row * side * CHANNELS;
+    let inputIndex = row * side * CHANNELS;
 
     // No calls in this loop, not even to Math: Hermes does not inline them.
     for (let column = 0; column < side; column++) {
@@ -61,19 +66,19 @@ function sampleRow(
         if (y > lastY) y = lastY;
         const left = x | 0;
         const top = y | 0;
-        const across = x - left;
-        const down = y - top;
+        const fractionX = x - left;
+        const fractionY = y - top;
         const corner = (top * width + left) * bytesPerPixel;
-        const toRight = left < lastX ? bytesPerPixel : 0;
-        const toBelow = top < lastY ? width * bytesPerPixel : 0;
-        for (let channel = 0; channel < colours.length; channel++) {
-            const above = corner + (colours[channel] ?? 0);
-            const below = above + toBelow;
+        const rightOffset = left < lastX ? bytesPerPixel : 0;
+        const belowOffset = top < lastY ? width * bytesPerPixel : 0;
+        for (let channel = 0; channel < channelOffsets.length; channel++) {
+            const above = corner + (channelOffsets[channel] ?? 0);
+            const below = above + belowOffset;
             let upper = bytes[above] ?? 0;
             let lower = bytes[below] ?? 0;
-            upper += ((bytes[above + toRight] ?? 0) - upper) * across;
-            lower += ((bytes[below + toRight] ?? 0) - lower) * across;
-            input[to++] = (upper + (lower - upper) * down) / LEVELS_PER_UNIT - 1;
+            upper += ((bytes[above + rightOffset] ?? 0) - upper) * fractionX;
+            lower += ((bytes[below + rightOffset] ?? 0) - lower) * fractionX;
+            input[inputIndex++] = (upper + (lower - upper) * fractionY) / LEVELS_PER_UNIT - 1;
         }
     }
 }

@@ -1,13 +1,16 @@
+import type { Point } from '../geometry';
 import type { Bitmap } from '../images/bitmap';
-import type { Pause } from '../images/model-input';
+import type { YieldControl } from '../images/model-input';
 import { readPatch, samplePatch } from '../images/patch';
-import { boundsOf, fitTransform, scaleOf, type Transform } from '../transform';
-import type { Landmarks } from './confirm';
+import { fitTransform, getScale, getTransformedBounds, type Transform } from '../transform';
 
 export const ALIGNED_SIDE = 112;
 
-/** From the embedder's input, where it was trained to find each landmark, to the photo. */
-export function alignmentOf(landmarks: Landmarks): Transform {
+/** Left and right as seen in the photo. */
+export type Landmarks = Record<'leftEye' | 'rightEye' | 'nose' | 'mouthLeft' | 'mouthRight', Point>;
+
+/** Maps the embedder's input to the photo, by fitting its training template to `landmarks`. */
+export function fitAlignment(landmarks: Landmarks): Transform {
     return fitTransform([
         { from: { x: 38.29, y: 51.7 }, to: landmarks.leftEye },
         { from: { x: 73.53, y: 51.5 }, to: landmarks.rightEye },
@@ -17,8 +20,12 @@ export function alignmentOf(landmarks: Landmarks): Transform {
     ]);
 }
 
-/** The face turned upright and scaled, as the embedder takes it. */
-export async function alignFace(photo: Bitmap, toPhoto: Transform, pause: Pause) {
-    const patch = await readPatch(photo, boundsOf(toPhoto, ALIGNED_SIDE), 1 / scaleOf(toPhoto));
-    return samplePatch(patch, toPhoto, ALIGNED_SIDE, pause);
+/** The embedder's input for one face. */
+export async function alignFace(photo: Bitmap, toPhoto: Transform, yieldControl: YieldControl) {
+    const patch = await readPatch(
+        photo,
+        getTransformedBounds(toPhoto, ALIGNED_SIDE),
+        1 / getScale(toPhoto)
+    );
+    return samplePatch(patch, toPhoto, ALIGNED_SIDE, yieldControl);
 }

@@ -1,29 +1,33 @@
 import { FEATURE_LENGTH } from './embed';
 
 export const EMBEDDING_LENGTH = 128;
+/** An upper bound on the effective rank of the embedder's 192 features. */
+export const PROJECTED_DIMENSIONS = 64;
 
 export interface Calibration {
-    /** One row of `FEATURE_LENGTH` weights for each direction kept. Their scale is arbitrary. */
+    /** A row-major `PROJECTED_DIMENSIONS`×`FEATURE_LENGTH` matrix of arbitrary scale. */
     projection: Int16Array;
-    /** The similarity of two faces with nothing in common. It puts "strict" at 0.80. */
+    /** The cosine similarity of two embeddings whose projected features are orthogonal. */
     baseSimilarity: number;
 }
 
 /** The embedding that the app stores and compares, of unit length. */
-export function calibrate(features: Float32Array, calibration: Calibration): Float32Array {
+export function calibrateFeatures(features: Float32Array, calibration: Calibration): Float32Array {
     const { projection, baseSimilarity } = calibration;
     const projected = new Float32Array(EMBEDDING_LENGTH);
-    let squaredLength = 0;
-    for (let row = 0, weight = 0; weight < projection.length; row++) {
+    let squaredNorm = 0;
+    for (let row = 0, weightIndex = 0; weightIndex < projection.length; row++) {
         let sum = 0;
         for (let i = 0; i < FEATURE_LENGTH; i++) {
-            sum += (projection[weight++] ?? 0) * (features[i] ?? 0);
+            sum += (projection[weightIndex++] ?? 0) * (features[i] ?? 0);
         }
         projected[row] = sum;
-        squaredLength += sum * sum;
+        squaredNorm += sum * sum;
     }
-    if (!(squaredLength > 0)) throw new Error('The embedder gave no usable features');
-    const scale = Math.sqrt((1 - baseSimilarity) / squaredLength);
+    if (!(squaredNorm > 0)) {
+        throw new Error(`Projected features have squared norm ${squaredNorm}, expected > 0`);
+    }
+    const scale = Math.sqrt((1 - baseSimilarity) / squaredNorm);
     const embedding = projected.map((value) => value * scale);
     embedding[EMBEDDING_LENGTH - 1] = Math.sqrt(baseSimilarity);
     return embedding;

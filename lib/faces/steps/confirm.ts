@@ -1,57 +1,76 @@
-import { longSideOf, type Point, type Region, squareAround, withoutDuplicates } from '../geometry';
+import {
+    getArea,
+    getEnclosingSquare,
+    getIntersectionArea,
+    getLongSide,
+    type Region,
+} from '../geometry';
 import type { Bitmap } from '../images/bitmap';
-import { CHANNELS, type Pause } from '../images/model-input';
+import { CHANNELS, type YieldControl } from '../images/model-input';
 import { type Patch, readPatch, samplePatch } from '../images/patch';
 import { type Model, runModel } from '../model-runner';
-import { transformOnto } from '../transform';
+import { applyTransform, createSquareTransform, getRotation } from '../transform';
+import { fitAlignment, type Landmarks } from './align';
 import type { Candidate } from './detect';
 
 const INPUT_SIDE = 48;
 /** The detector's box leaves out the forehead, which this model expects. */
-const FIRST_LOOK_FACTOR = 1.25;
-/** Room for the box to move between the two looks. */
+const FIRST_PASS_FACTOR = 1.25;
+/** Patch side over box side: a margin for the box regression of each pass. */
 const PATCH_FACTOR = 2;
-const MIN_PROBABILITY = 0.6;
+/** Minimum of detector probability plus confirmer probability. */
+const MIN_PROBABILITY_SUM = 1.05;
+/** Intersection over the smaller box's area. */
 const MAX_OVERLAP = 0.6;
-
-/** Left and right as seen in the photo. */
-export type Landmarks = Record<'leftEye' | 'rightEye' | 'nose' | 'mouthLeft' | 'mouthRight', Point>;
 
 export interface LocatedFace {
     box: Region;
     landmarks: Landmarks;
-    /** The probability that it is a face. */
-    score: number;
 }
 
-/** Keeps the candidates that are faces, and looks again at each corrected box for its landmarks. */
+/**
+ * Filters `candidates` with three confirmer passes: the first regresses the box, the second
+ * classifies it, and the third locates the landmarks with the head's roll removed.
+ */
 export async function confirmFaces(
     confirmer: Model,
     photo: Bitmap,
     candidates: readonly Candidate[],
-    pause: Pause
+    yieldControl: YieldControl
 ): Promise<LocatedFace[]> {
     const faces: LocatedFace[] = [];
-    for (const { box } of candidates) {
-        const square = squareAround(box, FIRST_LOOK_FACTOR);
-        const factor = INPUT_SIDE / longSideOf(box);
-        const patch = await readPatch(photo, squareAround(box, PATCH_FACTOR), factor);
-        const first = await lookAt(confirmer, patch, square, pause);
-        if (first.score < MIN_PROBABILITY) continue;
-        const second = await lookAt(confirmer, patch, squareAround(first.box, 1), pause);
-        faces.push({ ...first, landmarks: second.landmarks });
+    const isNew = (box: Region) => !faces.some((face) => isSameFace(face.box, box));
+    for (const { box, probability } of candidates) {
+        if (!isNew(box)) continue;
+        const factor = INPUT_SIDE / getLongSide(box);
+        const patch = await readPatch(photo, getEnclosingSquare(box, PATCH_FACTOR), factor);
+        const runPass = (square: Region, angle = 0) =>
+            runConfirmer(confirmer, patch, square, angle, yieldControl);
+        const first = await runPass(getEnclosingSquare(box, FIRST_PASS_FACTOR));
+        const second = await runPass(getEnclosingSquare(first.box, 1));
+        if (probability + second.probability < MIN_PROBABILITY_SUM || !isNew(second.box)) continue;
+        const roll = getRotation(fitAlignment(second.landmarks));
+        const third = await runPass(getEnclosingSquare(second.box, 1), roll);
+        faces.push({ box: second.box, landmarks: third.landmarks });
     }
-    return withoutDuplicates(faces, MAX_OVERLAP);
+    return faces;
 }
 
-export async function lookAt(
+function isSameFace(a: Region, b: Region): boolean {
+    return getIntersectionArea(a, b) > MAX_OVERLAP * Math.min(getArea(a), getArea(b));
+}
+
+/** The returned `box` is valid only when `angle` is 0. */
+async function runConfirmer(
     confirmer: Model,
     patch: Patch,
     square: Region,
-    pause: Pause
-): Promise<LocatedFace> {
-    const input = await samplePatch(patch, transformOnto(square, INPUT_SIDE), INPUT_SIDE, pause);
-    const { probabilities, offsets, points } = await runModel(confirmer, transpose(input), {
+    angle: number,
+    yieldControl: YieldControl
+): Promise<LocatedFace & Candidate> {
+    const toPhoto = createSquareTransform(square, INPUT_SIDE, angle);
+    const input = await samplePatch(patch, toPhoto, INPUT_SIDE, yieldControl);
+    const { probabilities, offsets, points } = await runModel(confirmer, transposeInput(input), {
         probabilities: 2,
         offsets: 4,
         points: 10,
@@ -59,12 +78,13 @@ export async function lookAt(
     const side = square.width;
     const [left = 0, top = 0, right = 0, bottom = 0] = offsets;
     // Five x, then five y, as fractions of the square.
-    const point = (index: number) => ({
-        x: square.x + (points[index] ?? 0) * side,
-        y: square.y + (points[index + 5] ?? 0) * side,
-    });
+    const getPoint = (index: number) =>
+        applyTransform(toPhoto, {
+            x: (points[index] ?? 0) * INPUT_SIDE,
+            y: (points[index + 5] ?? 0) * INPUT_SIDE,
+        });
     return {
-        score: probabilities[1] ?? 0,
+        probability: probabilities[1] ?? 0,
         box: {
             x: square.x + left * side,
             y: square.y + top * side,
@@ -72,25 +92,25 @@ export async function lookAt(
             height: (1 + bottom - top) * side,
         },
         landmarks: {
-            leftEye: point(0),
-            rightEye: point(1),
-            nose: point(2),
-            mouthLeft: point(3),
-            mouthRight: point(4),
+            leftEye: getPoint(0),
+            rightEye: getPoint(1),
+            nose: getPoint(2),
+            mouthLeft: getPoint(3),
+            mouthRight: getPoint(4),
         },
     };
 }
 
-/** This model was trained on pictures stored column by column. */
-function transpose(rows: Float32Array) {
+/** The confirmer takes its input in column-major order. */
+function transposeInput(rows: Float32Array) {
     const columns = new Float32Array(rows.length);
-    let from = 0;
+    let sourceIndex = 0;
     for (let y = 0; y < INPUT_SIDE; y++) {
         for (let x = 0; x < INPUT_SIDE; x++) {
-            const to = (x * INPUT_SIDE + y) * CHANNELS;
-            columns[to] = rows[from++] ?? 0;
-            columns[to + 1] = rows[from++] ?? 0;
-            columns[to + 2] = rows[from++] ?? 0;
+            const targetIndex = (x * INPUT_SIDE + y) * CHANNELS;
+            columns[targetIndex] = rows[sourceIndex++] ?? 0;
+            columns[targetIndex + 1] = rows[sourceIndex++] ?? 0;
+            columns[targetIndex + 2] = rows[sourceIndex++] ?? 0;
         }
     }
     return columns;

@@ -7,7 +7,7 @@ export const FACES_PER_RUN = 2;
 export const FEATURE_LENGTH = 192;
 const FACE_LENGTH = ALIGNED_SIDE * ALIGNED_SIDE * CHANNELS;
 
-/** The embedder's own features, of unit length, for one or two aligned faces. */
+/** The embedder's raw, unnormalized features for up to `FACES_PER_RUN` aligned faces. */
 export async function embedFaces<Face extends { aligned: Float32Array }>(
     embedder: Model,
     faces: readonly Face[]

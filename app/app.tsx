@@ -1,6 +1,7 @@
 import '@/global.css';
 import { PortalHost } from '@rn-primitives/portal';
 import { useEffect, useState } from 'react';
+import { DialogUnderlay } from '@/components/dialog-underlay';
 import { ToastHost } from '@/components/toasts';
 import { FirstRunCard } from '@/lib/settings/components/first-run-card';
 import { TagSheetHost } from '@/lib/tagging/components/tag-sheet-host';
@@ -20,18 +21,20 @@ export function App({ services }: { services: Services }) {
 
     return (
         <Providers services={services}>
-            <CatalogGate>
-                {onboardingSeen ? (
-                    <TagSheetHost TextInput={services.SheetTextInput}>
-                        <Navigator
-                            screenOptions={services.screenOptions}
-                            ScreenFrame={services.ScreenFrame}
-                        />
-                    </TagSheetHost>
-                ) : (
-                    <FirstRunCard />
-                )}
-            </CatalogGate>
+            <DialogUnderlay>
+                <CatalogGate>
+                    {onboardingSeen ? (
+                        <TagSheetHost TextInput={services.SheetTextInput}>
+                            <Navigator
+                                screenOptions={services.screenOptions}
+                                ScreenFrame={services.ScreenFrame}
+                            />
+                        </TagSheetHost>
+                    ) : (
+                        <FirstRunCard />
+                    )}
+                </CatalogGate>
+            </DialogUnderlay>
             <PortalHost />
             <ToastHost />
         </Providers>

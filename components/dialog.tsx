@@ -2,6 +2,7 @@ import * as AlertDialog from '@rn-primitives/alert-dialog';
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHideUnderlay } from './dialog-underlay';
 import { Text } from './text';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
  */
 export function Dialog({ title, message, onDismiss, children }: PropsWithChildren<Props>) {
     const { top, bottom } = useSafeAreaInsets();
+    useHideUnderlay();
     return (
         <AlertDialog.Root open onOpenChange={() => onDismiss()} style={styles.anchor}>
             <AlertDialog.Portal>
@@ -29,7 +31,7 @@ export function Dialog({ title, message, onDismiss, children }: PropsWithChildre
                         behavior="padding"
                         className="flex-1 items-center justify-center px-5"
                     >
-                        <AlertDialog.Content style={styles.content}>
+                        <AlertDialog.Content aria-modal style={styles.content}>
                             <ScrollView
                                 keyboardShouldPersistTaps="handled"
                                 alwaysBounceVertical={false}

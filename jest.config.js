@@ -7,11 +7,16 @@ function phoneProject(platform) {
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/{device,app}/**/__tests__/**/*.test.{ts,tsx}'],
         resolver: 'react-native-worklets/jest/resolver',
-        setupFiles: ['react-native-gesture-handler/jestSetup'],
+        setupFiles: [
+            'react-native-gesture-handler/jestSetup',
+            '<rootDir>/test/phone/native-module-mocks.ts',
+        ],
         moduleNameMapper: {
             '\\.css$': '<rootDir>/test/phone/no-styles.ts',
             '^lucide-react-native/icons/(.*)$':
                 '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+            // Metro resolves the `react-native` field of these packages, and Jest `main`.
+            '^(@gorhom/bottom-sheet|@backpackapp-io/react-native-toast)$': '$1/src',
             ...moduleNameMapper,
         },
         transformIgnorePatterns: [

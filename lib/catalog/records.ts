@@ -33,8 +33,8 @@ const tagSchema = z.object({
     childId: id,
     source: z.enum(['manual', 'suggestion']),
     createdAt: instant,
-    /** Its photo got down to this one tag by losing another, perhaps before it had any face. */
-    leftAlone: z.literal(true).optional(),
+    /** Set when removing other tags made this the photo's only tag; it then implies no reference. */
+    otherTagsRemoved: z.literal(true).optional(),
 });
 
 /** Its embedding is stored apart, and read when matching needs it. */
@@ -51,8 +51,8 @@ const faceSchema = z.object({
     matchable: z.boolean(),
     /** The child it is linked to, by an accepted suggestion or by being named. */
     childId: id.nullable(),
-    /** She removed it as a reference. */
-    barredAsReference: z.boolean(),
+    /** Set when the user removes this face from its child's references. */
+    excludedFromReferences: z.boolean(),
 });
 
 const suggestionSchema = z.object({

@@ -45,7 +45,7 @@ export function entryWith({ faces = [], tags = [], pending = {} }: Sketch): Phot
             engineVersion: 'test',
             matchable: !id.startsWith('blurred'),
             childId: null,
-            barredAsReference: false,
+            excludedFromReferences: false,
         })),
         suggestions: Object.entries(pending).map(([faceId, childId]) => ({
             id: `${faceId}:${childId}`,

@@ -11,7 +11,7 @@ export interface Reference {
 export function referencesOf(entry: PhotoEntry): Reference[] {
     const references: Reference[] = [];
     for (const face of entry.faces) {
-        if (!face.matchable || face.barredAsReference) continue;
+        if (!face.matchable || face.excludedFromReferences) continue;
         const childId = face.childId ?? impliedChildId(entry, face);
         if (childId) references.push({ childId, face });
     }
@@ -20,14 +20,15 @@ export function referencesOf(entry: PhotoEntry): Reference[] {
 
 /** The face stops being a reference, and the photo keeps its tag. */
 export function removeReference(entry: PhotoEntry, faceId: string): PhotoEntry {
-    return patchFaces(entry, (face) => face.id === faceId && !face.barredAsReference, {
-        barredAsReference: true,
+    return patchFaces(entry, (face) => face.id === faceId && !face.excludedFromReferences, {
+        excludedFromReferences: true,
     });
 }
 
 /** With one face and one tag, the face is taken to be that child's. */
 function impliedChildId(entry: PhotoEntry, face: Face): string | undefined {
     const tag = entry.tags[0];
-    if (!tag || entry.tags.length > 1 || entry.faces.length > 1 || tag.leftAlone) return undefined;
+    if (!tag || entry.tags.length > 1 || entry.faces.length > 1 || tag.otherTagsRemoved)
+        return undefined;
     return isPairRejected(entry, face.id, tag.childId) ? undefined : tag.childId;
 }

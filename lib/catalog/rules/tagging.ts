@@ -29,7 +29,7 @@ export function changeTags(
 ): PhotoEntry {
     const untagged = remove.reduce(untag, entry);
     const tagged = add.reduce((next, childId) => addTag(next, childId, 'manual', stamp), untagged);
-    return markTagLeftAlone(entry, tagged === untagged ? tagged : rejectPending(tagged));
+    return markOtherTagsRemoved(entry, tagged === untagged ? tagged : rejectPending(tagged));
 }
 
 /**
@@ -60,12 +60,12 @@ export function nameFaces(
             ? acceptSuggestion(next, offered.id, stamp)
             : linkByHand(next, faceId, childId, stamp);
     }
-    return markTagLeftAlone(entry, isTaggedByHand ? rejectPending(next) : next);
+    return markOtherTagsRemoved(entry, isTaggedByHand ? rejectPending(next) : next);
 }
 
 /** What is left of a photo once this child is deleted. */
 export function withoutChild(entry: PhotoEntry, childId: string): PhotoEntry {
-    const untagged = markTagLeftAlone(entry, untag(entry, childId));
+    const untagged = markOtherTagsRemoved(entry, untag(entry, childId));
     return dropSuggestions(untagged, (each) => each.childId === childId);
 }
 
@@ -85,7 +85,10 @@ function linkByHand(entry: PhotoEntry, faceId: string, childId: string, stamp: S
     const tagged = hasTag(entry, childId)
         ? patchTags(entry, (tag) => tag.childId === childId, { source: 'manual' })
         : addTag(entry, childId, 'manual', stamp);
-    return patchFaces(tagged, ({ id }) => id === faceId, { childId, barredAsReference: false });
+    return patchFaces(tagged, ({ id }) => id === faceId, {
+        childId,
+        excludedFromReferences: false,
+    });
 }
 
 function untag(entry: PhotoEntry, childId: string): PhotoEntry {
@@ -108,7 +111,7 @@ function rejectPending(entry: PhotoEntry): PhotoEntry {
 }
 
 /** The photo's one face may belong to the child whose tag has just gone. */
-function markTagLeftAlone(before: PhotoEntry, after: PhotoEntry): PhotoEntry {
+function markOtherTagsRemoved(before: PhotoEntry, after: PhotoEntry): PhotoEntry {
     if (before.tags.length < 2 || after.tags.length !== 1) return after;
-    return patchTags(after, (tag) => hasTag(before, tag.childId), { leftAlone: true });
+    return patchTags(after, (tag) => hasTag(before, tag.childId), { otherTagsRemoved: true });
 }

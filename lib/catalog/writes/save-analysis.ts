@@ -60,7 +60,7 @@ async function storeFaceFiles(
             engineVersion,
             matchable,
             childId: null,
-            barredAsReference: false,
+            excludedFromReferences: false,
         });
     }
     return records;

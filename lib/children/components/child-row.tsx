@@ -13,12 +13,14 @@ import { useColors } from '@/theme/use-colors';
 import { DeleteChildDialog } from './delete-child-dialog';
 import { RenameDialog } from './rename-dialog';
 
+type DialogKind = 'rename' | 'delete';
+
 export function ChildRow({ child }: { child: Child }) {
     const { t } = useI18n();
     const { muted } = useColors();
     const navigation = useNavigation();
     const count = useCatalogValue((catalog) => catalog.count(`child:${child.id}`));
-    const [dialog, setDialog] = useState<'rename' | 'delete'>();
+    const [dialog, setDialog] = useState<DialogKind>();
     const closeDialog = () => setDialog(undefined);
     const { name } = child;
     const photos = t('tagging.photoCount', { count });
@@ -26,6 +28,12 @@ export function ChildRow({ child }: { child: Child }) {
     function openPage() {
         Keyboard.dismiss();
         navigation.navigate('Child', { childId: child.id });
+    }
+
+    function openDialog(kind: DialogKind) {
+        // A `Dialog` avoids only a keyboard that opens after it has mounted.
+        Keyboard.dismiss();
+        setDialog(kind);
     }
 
     return (
@@ -50,13 +58,13 @@ export function ChildRow({ child }: { child: Child }) {
                 icon={Pencil}
                 color={muted}
                 label={t('children.rename.named', { name })}
-                onPress={() => setDialog('rename')}
+                onPress={() => openDialog('rename')}
             />
             <IconButton
                 icon={Trash}
                 color={muted}
                 label={t('children.delete.named', { name })}
-                onPress={() => setDialog('delete')}
+                onPress={() => openDialog('delete')}
             />
             {dialog === 'rename' && <RenameDialog child={child} onClose={closeDialog} />}
             {dialog === 'delete' && <DeleteChildDialog child={child} onClose={closeDialog} />}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Text } from '@/components/text';
 import { useCatalogValue } from '@/hooks/use-catalog';
 import { useI18n } from '@/hooks/use-i18n';
@@ -11,12 +11,16 @@ export function RosterField() {
     const { t } = useI18n();
     const [addedId, setAddedId] = useState<string>();
     const added = useCatalogValue((catalog) => (addedId ? catalog.child(addedId) : undefined));
-    const form = useAddChild(({ id }) => setAddedId(id));
+    const form = useAddChild(({ id, name }) => {
+        setAddedId(id);
+        // Not `aria-live`, which iOS ignores.
+        AccessibilityInfo.announceForAccessibility(t('children.added', { name }));
+    });
     return (
         <View className="gap-1 border-b border-divider px-4 pb-3">
             <AddChildField form={form} />
             {added && form.error === undefined && (
-                <Text aria-live="polite" variant="footnote" tone="muted">
+                <Text variant="footnote" tone="muted">
                     {t('children.added', { name: added.name })}
                 </Text>
             )}

@@ -27,6 +27,7 @@ export function ChildrenScreen() {
             <KeyboardAvoidingView behavior="padding" className="flex-1">
                 <ScrollView
                     keyboardShouldPersistTaps="handled"
+                    keyboardDismissMode="on-drag"
                     contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}
                 >
                     {roster.map((child) => (

@@ -63,13 +63,18 @@ export function Sheet({
     }
     useImperativeHandle(ref, () => ({ close }));
 
-    const dismiss = () => (hasChanges ? setIsAsking(true) : close());
-    useBackButton(dismiss);
+    function requestClose() {
+        // A `Dialog` avoids only a keyboard that opens after it has mounted.
+        Keyboard.dismiss();
+        if (hasChanges) setIsAsking(true);
+        else close();
+    }
+    useBackButton(requestClose);
 
     return (
         <View aria-hidden={isAsking} collapsable={false} className="absolute inset-0">
             <Animated.View aria-hidden style={[StyleSheet.absoluteFill, dimming]}>
-                <Pressable tabIndex={-1} className="flex-1 bg-black/50" onPress={dismiss} />
+                <Pressable tabIndex={-1} className="flex-1 bg-black/50" onPress={requestClose} />
             </Animated.View>
             <BottomSheet
                 ref={sheet}
@@ -95,11 +100,11 @@ export function Sheet({
                     role="dialog"
                     aria-modal
                     aria-label={title}
-                    onAccessibilityEscape={dismiss}
+                    onAccessibilityEscape={requestClose}
                     className="flex-1"
                 >
                     <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-4">
-                        <IconButton icon={X} label={t('common.close')} onPress={dismiss} />
+                        <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
                         <View className="flex-1">
                             <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
                                 {title}

@@ -54,6 +54,9 @@ function NamePill({ name, isSuggestion }: { name: string; isSuggestion: boolean 
             <Text
                 variant="footnote"
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                numberOfLines={1}
+                // Keeps the trailing initial that distinguishes children with the same name.
+                ellipsizeMode="middle"
                 className={classes(
                     'shrink font-semibold',
                     isSuggestion ? 'text-black' : 'text-white'

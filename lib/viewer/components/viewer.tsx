@@ -7,6 +7,7 @@ import { useFaceDraft } from '../hooks/use-face-draft';
 import type { usePageWindow } from '../hooks/use-page-window';
 import { usePager } from '../hooks/use-pager';
 import { useSize } from '../hooks/use-size';
+import { DragToClose } from './drag-to-close';
 import { DRAWN_DISTANCE, PhotoPage, type Scene } from './photo-page';
 import { ViewerFooter } from './viewer-footer';
 import { ViewerHeader } from './viewer-header';
@@ -56,31 +57,34 @@ export function Viewer({ paging, entry, startsWithFaces }: Props) {
         onZoom: setZoom,
         onTap: () => setHidesBars((hides) => !hides),
     };
+    const isSwipeEnabled = zoom === 1 && !draft.hasChanges;
     const bars = { display: hidesBars && !showsFaces ? 'none' : 'flex' } as const;
 
     return (
         <View className="flex-1 justify-between" onLayout={onLayout}>
             {size.width > 0 && (
-                <Pager
-                    key={paging.edition}
-                    pages={paging.photoIds.map((photoId, page) => {
-                        const distance = Math.abs(page - paging.index);
-                        return (
-                            distance <= DRAWN_DISTANCE && (
-                                <PhotoPage
-                                    key={photoId}
-                                    photoId={photoId}
-                                    distance={distance}
-                                    scene={scene}
-                                />
-                            )
-                        );
-                    })}
-                    initialPage={paging.index}
-                    swipeEnabled={zoom === 1 && !draft.hasChanges}
-                    onSelect={paging.select}
-                    onSettle={paging.settle}
-                />
+                <DragToClose enabled={isSwipeEnabled} onClose={() => navigation.goBack()}>
+                    <Pager
+                        key={paging.edition}
+                        pages={paging.photoIds.map((photoId, page) => {
+                            const distance = Math.abs(page - paging.index);
+                            return (
+                                distance <= DRAWN_DISTANCE && (
+                                    <PhotoPage
+                                        key={photoId}
+                                        photoId={photoId}
+                                        distance={distance}
+                                        scene={scene}
+                                    />
+                                )
+                            );
+                        })}
+                        initialPage={paging.index}
+                        swipeEnabled={isSwipeEnabled}
+                        onSelect={paging.select}
+                        onSettle={paging.settle}
+                    />
+                </DragToClose>
             )}
             <View className="bg-black/70" style={bars} onLayout={onHeaderLayout}>
                 <ViewerHeader

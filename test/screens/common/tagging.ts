@@ -1,0 +1,46 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+/** "Child A" to "Child X". */
+export const CLASS_OF_24 = [...'ABCDEFGHIJKLMNOPQRSTUVWX'].map((letter) => `Child ${letter}`);
+
+export const getButton = (scope: Page | Locator, name: string) =>
+    scope.getByRole('button', { name, exact: true });
+
+export const getTagSheet = (page: Page) => page.getByRole('dialog', { name: 'Tag children' });
+
+export const getTagCheckbox = (page: Page, name: string) =>
+    getTagSheet(page).getByRole('checkbox', { name, exact: true });
+
+export const getAddChildField = (page: Page) => page.getByRole('textbox', { name: 'Add child' });
+
+/**
+ * Waits for the end of the opening animation. An earlier `tap` would make Playwright scroll the
+ * sheet's `overflow: hidden` container, which touch input cannot do.
+ */
+export async function waitForSheet(page: Page) {
+    const sheet = page.getByRole('dialog');
+    await expect(sheet).toBeInViewport({ ratio: 0.99 });
+    await sheet.tap({ trial: true });
+}
+
+/** Submits `name` in a sheet or on the Children screen. */
+export async function addChild(page: Page, name: string) {
+    await getAddChildField(page).fill(name);
+    await getButton(page, 'Add').tap();
+}
+
+export async function saveTagSheet(page: Page) {
+    await getButton(getTagSheet(page), 'Save').tap();
+    await expect(getTagSheet(page)).toHaveCount(0);
+}
+
+/** Returns the sorted names of each photo's tagged children, newest photo first. */
+export const readTagNames = (page: Page) =>
+    page.evaluate(() => {
+        const { catalog } = window.cubbyroll;
+        const photoIds = catalog.sections('all').flatMap((section) => section.photoIds);
+        return photoIds.map((photoId) => {
+            const { tags } = catalog.entry(photoId);
+            return tags.map(({ childId }) => catalog.child(childId).name).sort();
+        });
+    });

@@ -3,7 +3,7 @@ import { cornerOf, SETTINGS, type Setting } from './corners';
 import { drawChild, type Pose, TABLE_Y } from './draw-child';
 import { lookOf } from './looks';
 import { ROOM_SIDE } from './scenery';
-import { markup, nth, place } from './svg';
+import { nth, place, toSvg } from './svg';
 
 export interface Shot {
     /** Names, from left to right. Up to six fit well. */
@@ -64,7 +64,7 @@ export function drawPhoto({ children, take = 0, setting, landscape }: Shot): Dra
     return {
         width,
         height,
-        svg: `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${markup(art)}</svg>`,
+        svg: toSvg(width, height, art),
         faces: figures.map(({ name, spot }) => ({
             name,
             box: {
@@ -77,8 +77,17 @@ export function drawPhoto({ children, take = 0, setting, landscape }: Shot): Dra
     };
 }
 
-export function toDataUri({ svg }: Drawing): string {
+export function toDataUri({ svg }: Pick<Drawing, 'svg'>): string {
     return `data:image/svg+xml,${encodeURIComponent(svg)}`;
+}
+
+/** Returns the name of the child whose drawn face contains the centre of `faceBox`. */
+export function findDrawnName({ faces }: Drawing, faceBox: Box): string | undefined {
+    const centreX = faceBox.x + faceBox.w / 2;
+    const centreY = faceBox.y + faceBox.h / 2;
+    const containsCentre = ({ x, y, w, h }: Box) =>
+        centreX > x && centreX < x + w && centreY > y && centreY < y + h;
+    return faces.find(({ box }) => containsCentre(box))?.name;
 }
 
 /** A spot is where a child's eyes are. In a crowd, every second child stands behind the others. */

@@ -10,108 +10,196 @@ export interface Look {
     name: string;
     skin: string;
     hair: { style: Hairstyle; colour: string };
-    /** Half widths at the ears and at the jaw. */
-    head: { width: number; jaw: number; chin: number };
-    /** `x` is from the middle of the face; `tilt`, in degrees, lifts the outer corner. */
-    eyes: { colour: string; x: number; width: number; height: number; tilt: number };
-    brows: { y: number; weight: number; arch: number; tilt: number };
-    nose: { y: number; width: number };
-    mouth: { y: number; width: number; lip: number };
+    outfit: { style: 'stripes' | 'dungarees' | 'collar' | 'star'; colour: string };
     glasses?: string;
     freckles?: boolean;
-    outfit: { style: 'stripes' | 'dungarees' | 'collar' | 'star'; colour: string };
+    /** Half widths at the ears and at the jaw. */
+    head: Numbers<'width' | 'jaw' | 'chin'>;
+    /** `upper` and `lower` bend the lids; `tilt`, in degrees, lifts the outer corner. */
+    eyes: Numbers<'x' | 'width' | 'upper' | 'lower' | 'tilt' | 'iris' | 'lashes'> & {
+        colour: string;
+    };
+    /** `strength` runs from the skin's colour, 0, to the hair's, 1. */
+    brows: Numbers<'x' | 'y' | 'length' | 'weight' | 'arch' | 'tilt' | 'strength'>;
+    nose: Numbers<'y' | 'width' | 'tip'>;
+    /** `colour` runs from the skin's, 0, to red, 1. */
+    mouth: Numbers<'y' | 'width' | 'lip' | 'curve' | 'open' | 'teeth' | 'colour'>;
+    /** Opacities. */
+    shading: Numbers<'sockets' | 'lids' | 'blush' | 'bridge' | 'nose'>;
 }
+
+type Numbers<Name extends string> = Record<Name, number>;
 
 export const LOOKS: readonly Look[] = [
     {
         name: 'Mia',
         skin: '#FBD9C0',
         hair: { style: 'pigtails', colour: '#E5B04F' },
-        head: { width: 80, jaw: 44, chin: 100 },
-        eyes: { colour: '#4C93C9', x: 36, width: 17, height: 16, tilt: 0 },
-        brows: { y: -32, weight: 3, arch: 8, tilt: -4 },
-        nose: { y: 30, width: 10 },
-        mouth: { y: 56, width: 24, lip: 3 },
         outfit: { style: 'dungarees', colour: PAINT.red },
+        head: { width: 86, jaw: 54, chin: 109 },
+        eyes: {
+            colour: '#4C93C9',
+            x: 41,
+            width: 17,
+            tilt: -2,
+            upper: 18,
+            lower: 8,
+            iris: 13,
+            lashes: 2.5,
+        },
+        brows: { y: -29, weight: 3, arch: 7, tilt: 0, x: 5, length: 10, strength: 0.75 },
+        nose: { y: 40, width: 9, tip: 6 },
+        mouth: { y: 59, width: 29, lip: 1, curve: 9, open: 22, teeth: 5, colour: 0.15 },
+        shading: { sockets: 0.2, lids: 0, blush: 0.3, bridge: 0.3, nose: 0.3 },
     },
     {
         name: 'Leo',
         skin: '#F9D2B6',
         hair: { style: 'tousled', colour: '#CB5F2A' },
-        head: { width: 78, jaw: 50, chin: 108 },
-        eyes: { colour: '#5B8F4E', x: 31, width: 14, height: 12, tilt: -5 },
-        brows: { y: -23, weight: 5, arch: 3, tilt: -6 },
-        nose: { y: 36, width: 12 },
-        mouth: { y: 62, width: 32, lip: 2 },
-        freckles: true,
         outfit: { style: 'stripes', colour: PAINT.green },
+        freckles: true,
+        head: { width: 74, jaw: 40, chin: 101 },
+        eyes: {
+            colour: '#5B8F4E',
+            x: 37,
+            width: 16.5,
+            tilt: 4,
+            upper: 18,
+            lower: 8,
+            iris: 10.5,
+            lashes: 3,
+        },
+        brows: { y: -27, weight: 8.5, arch: 3, tilt: -3, x: -3, length: 20, strength: 0.85 },
+        nose: { y: 41, width: 15, tip: 8 },
+        mouth: { y: 65, width: 31, lip: 2.5, curve: 7, open: 19, teeth: 6, colour: 0.3 },
+        shading: { sockets: 0.45, lids: 0.6, blush: 0.35, bridge: 0, nose: 0.3 },
     },
     {
         name: 'Amara',
         skin: '#8F5A3B',
         hair: { style: 'puffs', colour: '#2A1A17' },
-        head: { width: 80, jaw: 46, chin: 104 },
-        eyes: { colour: '#42230F', x: 37, width: 18, height: 14, tilt: 6 },
-        brows: { y: -33, weight: 4, arch: 10, tilt: 2 },
-        nose: { y: 31, width: 16 },
-        mouth: { y: 57, width: 30, lip: 6 },
         outfit: { style: 'collar', colour: PAINT.yellow },
+        head: { width: 80, jaw: 51, chin: 99 },
+        eyes: {
+            colour: '#42230F',
+            x: 42,
+            width: 13.5,
+            tilt: -8,
+            upper: 16,
+            lower: 8,
+            iris: 11.5,
+            lashes: 1.5,
+        },
+        brows: { y: -24, weight: 7, arch: 2, tilt: -3, x: 5, length: 13, strength: 0.55 },
+        nose: { y: 38, width: 14, tip: 6 },
+        mouth: { y: 61, width: 21, lip: 2.5, curve: 18, open: 17, teeth: 7, colour: 0.15 },
+        shading: { sockets: 0.45, lids: 0.7, blush: 0.22, bridge: 0, nose: 0.2 },
     },
     {
         name: 'Kenji',
         skin: '#F3CDA4',
         hair: { style: 'bowl', colour: '#23202A' },
-        head: { width: 85, jaw: 60, chin: 102 },
-        eyes: { colour: '#35231A', x: 37, width: 16, height: 11, tilt: 3 },
-        brows: { y: -28, weight: 5, arch: 3, tilt: 0 },
-        nose: { y: 35, width: 12 },
-        mouth: { y: 62, width: 21, lip: 3 },
         outfit: { style: 'star', colour: PAINT.blue },
+        head: { width: 82, jaw: 60, chin: 109 },
+        eyes: {
+            colour: '#35231A',
+            x: 36,
+            width: 19,
+            tilt: 3,
+            upper: 15,
+            lower: 7,
+            iris: 11,
+            lashes: 1.5,
+        },
+        brows: { y: -28, weight: 8, arch: 4, tilt: -3, x: 5, length: 16, strength: 0.65 },
+        nose: { y: 27, width: 13, tip: 5 },
+        mouth: { y: 56, width: 23, lip: 1, curve: 19, open: 14, teeth: 6, colour: 0.4 },
+        shading: { sockets: 0.45, lids: 0.7, blush: 0.15, bridge: 0.15, nose: 0.2 },
     },
     {
         name: 'Sofia',
         skin: '#E3AC7F',
         hair: { style: 'bob', colour: '#5A3322' },
-        head: { width: 78, jaw: 36, chin: 104 },
-        eyes: { colour: '#6B4020', x: 34, width: 17, height: 13, tilt: 7 },
-        brows: { y: -26, weight: 5, arch: 7, tilt: 6 },
-        nose: { y: 34, width: 10 },
-        mouth: { y: 56, width: 31, lip: 4 },
         outfit: { style: 'stripes', colour: PAINT.pink },
+        head: { width: 82, jaw: 62, chin: 100 },
+        eyes: {
+            colour: '#6B4020',
+            x: 31,
+            width: 14,
+            tilt: -8,
+            upper: 15,
+            lower: 5,
+            iris: 11,
+            lashes: 1.5,
+        },
+        brows: { y: -24, weight: 5, arch: 3, tilt: -4, x: 5, length: 12, strength: 0.65 },
+        nose: { y: 41, width: 15, tip: 7 },
+        mouth: { y: 60, width: 29, lip: 4, curve: 22, open: 8, teeth: 5, colour: 0.25 },
+        shading: { sockets: 0.45, lids: 0, blush: 0.15, bridge: 0, nose: 0.25 },
     },
     {
         name: 'Noah',
         skin: '#A56B45',
         hair: { style: 'coils', colour: '#241815' },
-        head: { width: 82, jaw: 58, chin: 110 },
-        eyes: { colour: '#3A2010', x: 34, width: 15, height: 13, tilt: -3 },
-        brows: { y: -26, weight: 5, arch: 4, tilt: -8 },
-        nose: { y: 36, width: 17 },
-        mouth: { y: 66, width: 25, lip: 5 },
         outfit: { style: 'dungarees', colour: PAINT.teal },
+        head: { width: 84, jaw: 42, chin: 98 },
+        eyes: {
+            colour: '#3A2010',
+            x: 33,
+            width: 20,
+            tilt: -8,
+            upper: 15,
+            lower: 9,
+            iris: 13,
+            lashes: 4,
+        },
+        brows: { y: -36, weight: 5, arch: 3, tilt: -12, x: -3, length: 10, strength: 1 },
+        nose: { y: 36, width: 15, tip: 10 },
+        mouth: { y: 62, width: 27, lip: 1.5, curve: 22, open: 6, teeth: 6, colour: 0.05 },
+        shading: { sockets: 0.05, lids: 0, blush: 0.2, bridge: 0.35, nose: 0.2 },
     },
     {
         name: 'Priya',
         skin: '#C68A5C',
         hair: { style: 'plaits', colour: '#261B22' },
-        head: { width: 76, jaw: 38, chin: 106 },
-        eyes: { colour: '#38200F', x: 33, width: 19, height: 16, tilt: 2 },
-        brows: { y: -27, weight: 7, arch: 7, tilt: 0 },
-        nose: { y: 40, width: 11 },
-        mouth: { y: 64, width: 22, lip: 4 },
         outfit: { style: 'collar', colour: PAINT.purple },
+        head: { width: 80, jaw: 40, chin: 101 },
+        eyes: {
+            colour: '#38200F',
+            x: 31,
+            width: 20,
+            tilt: 1,
+            upper: 15,
+            lower: 11,
+            iris: 14,
+            lashes: 2.5,
+        },
+        brows: { y: -38, weight: 7.5, arch: 5, tilt: -3, x: 5, length: 13, strength: 1 },
+        nose: { y: 41, width: 14, tip: 7 },
+        mouth: { y: 60, width: 20, lip: 3.5, curve: 8, open: 15, teeth: 7, colour: 0.45 },
+        shading: { sockets: 0.35, lids: 0.7, blush: 0.2, bridge: 0.35, nose: 0.35 },
     },
     {
         name: 'Omar',
         skin: '#DDAA80',
         hair: { style: 'curls', colour: '#3D281D' },
-        head: { width: 80, jaw: 48, chin: 108 },
-        eyes: { colour: '#5C4422', x: 33, width: 14, height: 13, tilt: 0 },
-        brows: { y: -36, weight: 7, arch: 5, tilt: -3 },
-        nose: { y: 39, width: 13 },
-        mouth: { y: 65, width: 27, lip: 3 },
-        glasses: '#2C62B5',
         outfit: { style: 'star', colour: PAINT.orange },
+        glasses: '#2C62B5',
+        head: { width: 77, jaw: 61, chin: 102 },
+        eyes: {
+            colour: '#5C4422',
+            x: 41,
+            width: 13.5,
+            tilt: 0,
+            upper: 15,
+            lower: 5,
+            iris: 12,
+            lashes: 4,
+        },
+        brows: { y: -30, weight: 8.5, arch: 9, tilt: 0, x: 5, length: 12, strength: 1 },
+        nose: { y: 30, width: 15, tip: 10 },
+        mouth: { y: 56, width: 20, lip: 3.5, curve: 22, open: 4, teeth: 5, colour: 0.15 },
+        shading: { sockets: 0.45, lids: 0.4, blush: 0.15, bridge: 0.45, nose: 0.2 },
     },
 ];
 

@@ -22,6 +22,10 @@ export function nth<Item>(items: readonly Item[], index: number): Item {
 /** Neighbouring numbers give colours far apart. */
 export const paint = (index: number) => nth(PAINTS, index * 3);
 
+export function toSvg(width: number, height: number, art: Art): string {
+    return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${markup(art)}</svg>`;
+}
+
 export function markup(art: Art): string {
     return typeof art === 'object' ? art.map(markup).join('') : art || '';
 }
@@ -73,9 +77,16 @@ export function mix(base: string, other: string, share: number): string {
     const channels = [1, 3, 5].map((at) =>
         Math.round(channel(base, at) * (1 - share) + channel(other, at) * share)
     );
-    return `#${channels.map((value) => value.toString(16).padStart(2, '0')).join('')}`;
+    return `#${channels.map(toHex).join('')}`;
 }
 
 export const darker = (colour: string, share: number) => mix(colour, '#4A1408', share);
 
 export const lighter = (colour: string, share: number) => mix(colour, '#FFF6E8', share);
+
+export const applyOpacity = (colour: string, opacity: number) =>
+    colour + toHex(Math.round(opacity * 255));
+
+function toHex(byte: number): string {
+    return byte.toString(16).padStart(2, '0');
+}

@@ -4,7 +4,9 @@ import { writeMadeUpLibrary } from './made-up-library';
 import { useOutbox } from './outbox';
 import { runningApp } from './running-app';
 import type { Shot } from './sample-class/draw-photo';
+import { type LoadProgress, loadSampleClass } from './sample-class/load-sample-class';
 import { type Seed, seedLibrary } from './seed-library';
+import { simulatePinch } from './stand-ins/mouse-pinch';
 import { useSwitches } from './switches';
 
 export type Handle = ReturnType<typeof createHandle>;
@@ -26,17 +28,21 @@ export function createHandle(services: Services, launch: () => Promise<void>) {
         scene: useCameraScene,
         setScene: setCameraScene,
         showShot: (shot: Shot) => setCameraScene(sceneOf(shot)),
+        simulatePinch,
+        runningApp,
         get catalog() {
-            return runningApp.catalog;
+            return runningApp.getState().catalog;
         },
         get navigation() {
-            return runningApp.navigation;
+            return runningApp.getState().navigation;
         },
 
         // These are for a closed app.
         launch,
         seed: (seed: Seed) => seedLibrary(services, seed),
         writeMadeUpLibrary: (photoCount: number) => writeMadeUpLibrary(services, photoCount),
+        loadSampleClass: (onProgress: (progress: LoadProgress) => void) =>
+            loadSampleClass(services, onProgress),
         /** Leaves the phone as if the app had just been installed. */
         async erase() {
             await files.remove(files.documentFolder);

@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import { createFaceEngine } from '@/lib/faces/create-face-engine';
+import { logOnlyLiteRtErrors } from './litert-logging';
 import { openPage } from './open-page';
 import { browserAnalyticsSink } from './stand-ins/analytics-sink';
 import { standInCamera } from './stand-ins/camera/stand-in-camera';
@@ -13,8 +14,11 @@ import { BrowserPager } from './stand-ins/pager';
 import { NotchedSafeArea } from './stand-ins/safe-area';
 import { ScreenFrame, screenOptions } from './stand-ins/screen-frame';
 import { openStandInSettings } from './stand-ins/system-settings';
+import { readUprightImage } from './stand-ins/upright-image';
 
-const images = createBrowserImageOperations(browserFiles);
+logOnlyLiteRtErrors();
+
+const images = createBrowserImageOperations({ ...browserFiles, readBytes: readUprightImage });
 
 openPage({
     camera: standInCamera,

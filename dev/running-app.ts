@@ -1,22 +1,21 @@
-import type { ParamListBase } from '@react-navigation/native';
 import {
     type NavigationContainerRef,
     NavigationContainerRefContext,
+    type ParamListBase,
 } from '@react-navigation/native';
 import { useContext, useLayoutEffect } from 'react';
+import { createStore } from 'zustand/vanilla';
 import { useCatalog } from '@/hooks/use-catalog';
 import type { Catalog } from '@/lib/catalog/catalog';
 
-/** The insides of the app, for tests and benchmarks. Empty until its first screen shows. */
-export const runningApp: {
+/** Exposes the app to the panel, tests and benchmarks. Empty until its first screen mounts. */
+export const runningApp = createStore<{
     catalog?: Catalog;
     navigation?: NavigationContainerRef<ParamListBase>;
-} = {};
+}>(() => ({}));
 
 export function useRevealRunningApp(): void {
     const catalog = useCatalog();
     const navigation = useContext(NavigationContainerRefContext);
-    useLayoutEffect(() => {
-        Object.assign(runningApp, { catalog, navigation });
-    }, [catalog, navigation]);
+    useLayoutEffect(() => runningApp.setState({ catalog, navigation }), [catalog, navigation]);
 }

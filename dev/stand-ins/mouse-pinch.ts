@@ -1,10 +1,13 @@
 /** Distances between the two pointers, in points. */
 const INITIAL_SPAN = 100;
 const MIN_SPAN = 20;
+/** Gesture Handler begins a pinch after the span changes by 30, and activates it after 15 more. */
+const BEGIN_DISTANCE = 32;
+const ACTIVATION_DISTANCE = 16;
 /** A wheel pinch ends this long after its last event. */
 const WHEEL_IDLE_TIMEOUT_MS = 250;
 /** A mouse reports a `deltaY` of about 100 for one notch, and a trackpad less than 10. */
-const MAX_WHEEL_DELTA = 14;
+const MAX_WHEEL_DELTA = 18;
 const SIMULATED_STEP_COUNT = 14;
 /** Clear of the ids that the browser gives real pointers. */
 const BASE_POINTER_ID = 100;
@@ -60,9 +63,11 @@ function startPinch(x: number, y: number): Pinch | undefined {
     gestureView.append(target);
 
     const centreX = Math.max(INITIAL_SPAN, Math.min(x, innerWidth - INITIAL_SPAN));
-    let span = INITIAL_SPAN;
 
-    function dispatchPointerEvents(type: 'pointerdown' | 'pointermove' | 'pointerup') {
+    function dispatchPointerEvents(
+        type: 'pointerdown' | 'pointermove' | 'pointerup',
+        span: number
+    ) {
         for (const side of [-1, 1]) {
             target.dispatchEvent(
                 new PointerEvent(type, {
@@ -76,14 +81,18 @@ function startPinch(x: number, y: number): Pinch | undefined {
         }
     }
 
-    dispatchPointerEvents('pointerdown');
+    // Activates the gesture at once, so that the first notch of the wheel has an effect.
+    let currentSpan = INITIAL_SPAN;
+    dispatchPointerEvents('pointerdown', currentSpan - ACTIVATION_DISTANCE - BEGIN_DISTANCE);
+    dispatchPointerEvents('pointermove', currentSpan - ACTIVATION_DISTANCE);
+    dispatchPointerEvents('pointermove', currentSpan);
     return {
         scaleBy(factor) {
-            span = Math.max(MIN_SPAN, span * factor);
-            dispatchPointerEvents('pointermove');
+            currentSpan = Math.max(MIN_SPAN, currentSpan * factor);
+            dispatchPointerEvents('pointermove', currentSpan);
         },
         end() {
-            dispatchPointerEvents('pointerup');
+            dispatchPointerEvents('pointerup', currentSpan);
             target.remove();
         },
     };

@@ -198,16 +198,13 @@ test('each pinch button changes the grid by one step', async ({ phone, panel }) 
 
 test('the wheel with Ctrl held zooms the camera', async ({ page, phone }) => {
     await openCamera(phone);
-    await phone.getByRole('img', { name: /camera preview/ }).hover();
+    await page.getByTitle('Phone').hover();
     await page.keyboard.down('Control');
     const zoomLabel = phone.getByRole('slider', { name: 'Zoom' });
     await expect(zoomLabel).toHaveText('1.0×');
 
-    // On a slow machine, the pinch can time out between two wheel events.
-    await expect(async () => {
-        for (let notch = 0; notch < 5; notch++) await page.mouse.wheel(0, -100);
-        await expect(zoomLabel).not.toHaveText('1.0×', { timeout: 1000 });
-    }).toPass();
+    await page.mouse.wheel(0, -100);
+    await expect(zoomLabel).toHaveText('1.2×');
 });
 
 for (const [action, destination] of [

@@ -38,7 +38,7 @@ export function CardList({ groups, arrivalCounts, actions }: Props) {
             )}
             renderItem={({ item }) => <SuggestionCard card={item} actions={actions} />}
             renderSectionFooter={({ section: { child, isFolded } }) => (
-                <View className="px-4 pb-4">
+                <View className="px-4 pb-2">
                     {isFolded && (
                         <Button
                             fill="none"
@@ -49,6 +49,7 @@ export function CardList({ groups, arrivalCounts, actions }: Props) {
                     )}
                 </View>
             )}
+            ItemSeparatorComponent={CardDivider}
             ListEmptyComponent={NoSuggestions}
             ListFooterComponent={WhatToDoNext}
             stickySectionHeadersEnabled
@@ -56,6 +57,10 @@ export function CardList({ groups, arrivalCounts, actions }: Props) {
             contentContainerStyle={styles.content}
         />
     );
+}
+
+function CardDivider() {
+    return <View className="mx-4 border-b border-divider" />;
 }
 
 function NoSuggestions() {

@@ -15,7 +15,7 @@ interface Props {
 }
 
 export const SuggestionCard = memo(function SuggestionCard({ card, actions }: Props) {
-    const { t, formatDay } = useI18n();
+    const { t, formatDay, formatTime } = useI18n();
     const state = useCatalogValue((catalog) => stateOf(catalog, card));
     const { name } = card.child;
     const isDismissed = state === 'rejected' || state === 'withdrawn';
@@ -23,7 +23,7 @@ export const SuggestionCard = memo(function SuggestionCard({ card, actions }: Pr
         <View
             role="group"
             aria-label={t('suggestions.question', { name })}
-            className="flex-row items-center gap-3 px-4 pt-3"
+            className="flex-row items-center gap-3 px-4 py-2.5"
         >
             <FaceButton
                 face={card.face}
@@ -36,7 +36,7 @@ export const SuggestionCard = memo(function SuggestionCard({ card, actions }: Pr
                     {name}
                 </Text>
                 <Text variant="footnote" tone="muted" numberOfLines={1} className="mb-1.5">
-                    {formatDay(card.photo.takenAt)}
+                    {formatDay(card.photo.takenAt)} · {formatTime(card.photo.takenAt)}
                 </Text>
                 <CardVerdict state={state} onDecide={(verdict) => actions.decide(verdict, card)} />
             </View>

@@ -1,5 +1,8 @@
+import { PAUSE_AFTER_CAPTURE_MS } from '@/lib/faces/analysis-queue';
+import { setVisibility } from '../common/camera';
 import { expect, test } from '../common/fixtures';
 import { openFromLibrary } from '../common/library';
+import { losePhotoFile } from '../common/outgoing';
 import { pressShutter, suggestionCards, tagAsNewChild, untilAnalysed } from '../common/suggestions';
 
 const UNANALYSED_MIA = { faces: ['Mia'], unanalyzed: true, daysAgo: 1 };
@@ -69,4 +72,40 @@ test('without the models she can still shoot and tag, and is told why photos wai
     await untilAnalysed(app);
     await expect(page.getByRole('button', { name: 'Mia 2 of 3' })).toBeVisible();
     await expect(page.getByText('waiting for analysis')).toBeHidden();
+});
+
+test('analysis waits until the app is in the foreground', async ({ app, page, touch }) => {
+    await app.close();
+    await page.evaluate((photo) => window.cubbyroll.seed({ photos: [photo] }), UNANALYSED_MIA);
+    await setVisibility(page, 'hidden');
+    await app.launch();
+    await touch.hold(3 * PAUSE_AFTER_CAPTURE_MS);
+    expect(await app.entries()).toMatchObject([{ photo: { analysisAttempts: 0 } }]);
+
+    await setVisibility(page, 'visible');
+    await untilAnalysed(app);
+});
+
+test('a photo of an empty classroom is marked noFaces', async ({ app }) => {
+    await app.open({ photos: [{ unanalyzed: true }] });
+    await untilAnalysed(app);
+    expect(await app.entries()).toMatchObject([{ photo: { analysisState: 'noFaces' }, faces: [] }]);
+});
+
+test('an unreadable photo fails, and is retried at the next launch', async ({ app, page }) => {
+    const { photoIds } = await app.open({
+        photos: [UNANALYSED_MIA],
+        switches: { modelsFail: true },
+    });
+    await losePhotoFile(page, photoIds[0]);
+    await app.setSwitches({ modelsFail: false });
+
+    for (const expectedAttempts of [1, 2]) {
+        await app.restart();
+        await expect
+            .poll(() => app.entries(), { timeout: 60_000 })
+            .toMatchObject([
+                { photo: { analysisState: 'failed', analysisAttempts: expectedAttempts } },
+            ]);
+    }
 });

@@ -11,7 +11,7 @@ const REFERENCES = [...referencePhotos('Mia'), ...referencePhotos('Leo')];
 const photosOf = (name: string, count: number) => Array(count).fill({ faces: [name] });
 const button = (within: Page | Locator, name: string) =>
     within.getByRole('button', { name, exact: true });
-const placesOf = async (cards: Locator) => Promise.all((await cards.all()).map(centreOf));
+const getPositions = async (cards: Locator) => Promise.all((await cards.all()).map(centreOf));
 
 async function openWith(app, photos) {
     const seeded = await app.open({ photos: [...photos, ...REFERENCES] });
@@ -66,18 +66,28 @@ test('Reject can be undone, and Undo goes after a few seconds', async ({ app, pa
     expect(await app.entries('untagged')).toEqual([]);
 });
 
+test('the badge counts the suggestions that are still pending', async ({ app, page }) => {
+    await app.open({ photos: [{ faces: ['Mia', 'Leo'] }, ...photosOf('Mia', 2), ...REFERENCES] });
+    await button(page, 'Library').tap();
+    await button(page, 'Suggestions, 4 to review').tap();
+    await button(suggestionCards(page, 'Leo'), 'Accept').tap();
+    await button(suggestionCards(page, 'Mia').last(), 'Reject').tap();
+    await button(page, 'Back').tap();
+    await expect(button(page, 'Suggestions, 2 to review')).toBeVisible();
+});
+
 test('a double tap decides one card, and moves none', async ({ app, page, touch }) => {
     await openWith(app, photosOf('Mia', 3));
     const cards = suggestionCards(page);
     await button(cards.first(), 'Accept').tap({ trial: true });
-    const places = await placesOf(cards);
+    const positions = await getPositions(cards);
     const finger = await centreOf(button(cards.first(), 'Accept'));
     await touch.tap(finger);
     await touch.tap(finger);
     await expect(cards.first()).toContainText('Accepted');
     await touch.tap(finger);
     await expect(page.getByText('2 suggestions left')).toBeVisible();
-    expect(await placesOf(cards)).toEqual(places);
+    expect(await getPositions(cards)).toEqual(positions);
 });
 
 test('suggestions that come and go in the background move no card', async ({ app, page }) => {
@@ -88,7 +98,7 @@ test('suggestions that come and go in the background move no card', async ({ app
     ]);
     const cards = suggestionCards(page);
     await button(page, 'Accept all for Mia').tap({ trial: true });
-    const places = await placesOf(cards);
+    const positions = await getPositions(cards);
 
     // One photo of Mia loses its only tag, and Leo loses a reference.
     await page.evaluate(
@@ -101,7 +111,7 @@ test('suggestions that come and go in the background move no card', async ({ app
     );
     await expect(button(page, 'Show 1 new suggestion')).toBeVisible();
     await expect(suggestionCards(page, 'Leo')).toContainText('No longer suggested');
-    expect(await placesOf(cards)).toEqual(places);
+    expect(await getPositions(cards)).toEqual(positions);
 
     await button(page, 'Accept all for Mia').tap();
     await expect(page.getByText('1 photo tagged with Mia')).toBeVisible();

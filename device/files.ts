@@ -31,7 +31,18 @@ export const deviceFiles: Files = {
         file.create({ overwrite: true });
         withHandle(file, FileMode.WriteOnly, (handle) => handle.writeBytes(content));
     },
-    move: async (from, to) => new File(from).move(new File(to)),
+    async move(from, to) {
+        const source = new File(from);
+        const target = new File(to);
+        const targetExisted = target.exists;
+        try {
+            await source.move(target);
+        } catch (error) {
+            // If the rename fails, Android copies instead, and a failed copy leaves a partial target.
+            if (!targetExisted && source.exists && target.exists) target.delete();
+            throw error;
+        }
+    },
     copy: async (from, to) => new File(from).copy(new File(to)),
     async remove(uri) {
         const target = uri.endsWith('/') ? new Directory(uri) : new File(uri);

@@ -13,7 +13,9 @@ jest.mock('expo-file-system', () => {
     const itemAt = (kind, uri) => ({
         uri,
         name: uri.split('/').at(-1),
-        exists: native.existing.includes(uri),
+        get exists() {
+            return native.existing.includes(uri);
+        },
         size: 0,
         list: () =>
             native.existing
@@ -24,7 +26,11 @@ jest.mock('expo-file-system', () => {
         write: (...parts) => call('write', uri, ...parts),
         text: async () => `text of ${uri}`,
         bytes: async () => `bytes of ${uri}`,
-        move: async (target, ...options) => call('move', uri, target.uri, ...options),
+        async move(target, ...options) {
+            // Android's fallback to copying creates the target before it can fail.
+            native.existing.push(target.uri);
+            call('move', uri, target.uri, ...options);
+        },
         copy: async (target, ...options) => call('copy', uri, target.uri, ...options),
         open(mode) {
             call('open', uri, mode);
@@ -117,6 +123,18 @@ test.each(['move', 'copy'])('%s never overwrites, and passes a failure on', asyn
     native.failing = method;
     await expect(deviceFiles[method]('file:///tmp/1.jpeg', FILE)).rejects.toThrow('failed');
     expect(native.calls).toEqual([[method, 'file:///tmp/1.jpeg', FILE]]);
+});
+
+test('a failed move removes the partial target that it created', async () => {
+    Object.assign(native, { existing: ['file:///tmp/1.jpeg'], failing: 'move' });
+    await expect(deviceFiles.move('file:///tmp/1.jpeg', FILE)).rejects.toThrow('move failed');
+    expect(native.calls.at(-1)).toEqual(['File.delete', FILE]);
+});
+
+test('a failed move keeps a target that existed before it', async () => {
+    Object.assign(native, { existing: ['file:///tmp/1.jpeg', FILE], failing: 'move' });
+    await expect(deviceFiles.move('file:///tmp/1.jpeg', FILE)).rejects.toThrow('move failed');
+    expect(native.calls).toEqual([['move', 'file:///tmp/1.jpeg', FILE]]);
 });
 
 test('files and folders are removed as what they are, and only if they exist', async () => {

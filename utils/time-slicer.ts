@@ -8,7 +8,8 @@ const SLICE_MS = 8;
 export function createTimeSlicer(): () => Promise<void> {
     let sliceStart = Date.now();
     return async () => {
-        if (Date.now() - sliceStart < SLICE_MS) return;
+        // The difference is negative after the system clock is set back.
+        if (Math.abs(Date.now() - sliceStart) < SLICE_MS) return;
         await new Promise((resume) => setTimeout(resume, 0));
         sliceStart = Date.now();
     };

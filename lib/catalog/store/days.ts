@@ -77,7 +77,7 @@ export class Days {
         let announcedAt = Number.NEGATIVE_INFINITY;
         try {
             for (const [doneCount, day] of days.entries()) {
-                if (doneCount > 0 && Date.now() - announcedAt >= ANNOUNCE_EVERY_MS) {
+                if (doneCount > 0 && Math.abs(Date.now() - announcedAt) >= ANNOUNCE_EVERY_MS) {
                     notifier.announce();
                     announcedAt = Date.now();
                 }

@@ -1,6 +1,7 @@
 import { createSerialQueue } from '@/utils/serial-queue';
 import type { Catalog, CatalogStatus } from './catalog';
 import { ChildNameError } from './child-name';
+import type { Files } from './files';
 import { toSaveError } from './save-error';
 import { readEmbeddings } from './store/embeddings';
 import { prepareLaunchSweep } from './store/launch-sweep';
@@ -12,6 +13,20 @@ import { deletePhotos } from './writes/delete-photos';
 import { forgetDeletedChildren } from './writes/forget-deleted-children';
 import { saveAnalysis } from './writes/save-analysis';
 import { updateEntries } from './writes/update-entries';
+
+const catalogsByFiles = new WeakMap<Files, Catalog>();
+
+/**
+ * For the app's root component. Android remounts it in the same JavaScript runtime when it recreates
+ * the activity, and two catalogs on the same `files` would overwrite each other's records.
+ */
+export function getOrOpenCatalog(options: StoreOptions): Catalog {
+    const existing = catalogsByFiles.get(options.files);
+    if (existing && existing.status() !== 'unreadable') return existing;
+    const catalog = openCatalog(options);
+    catalogsByFiles.set(options.files, catalog);
+    return catalog;
+}
 
 /** Returns at once and loads in the background. Open one a launch, before the camera starts. */
 export function openCatalog(options: StoreOptions): Catalog {

@@ -32,9 +32,11 @@ test('a catalog stored in format 1 opens whole', async () => {
         },
         {
             photo: { exportedAt: '2024-09-12T15:00:00.000Z' },
-            tags: [{ childId: mia.id, source: 'manual' }],
+            tags: [{ childId: mia.id, source: 'manual', otherTagsRemoved: true }],
         },
     ]);
+    // Validation cannot detect a renamed optional field; its effect on references does.
+    expect(catalog.count(`reference:${mia.id}`)).toBe(1);
 
     const { photo, faces } = entriesOf(catalog)[1];
     const embeddings = await catalog.readEmbeddings([photo.id]);

@@ -26,6 +26,10 @@ const DISKS: [string, (files: MemoryFiles) => void][] = [
     ['with room', () => undefined],
     ['with no byte free', (files) => files.fill()],
     ['that stays full whatever is freed', (files) => Object.assign(files, { capacityBytes: 0 })],
+    [
+        'that is full but reports purgeable space as free',
+        (files) => Object.assign(files, { capacityBytes: 0, freeBytes: async () => 2e9 }),
+    ],
 ];
 
 async function setUp() {
@@ -139,6 +143,14 @@ test('a deletion that cannot remove the photo says so, and later writes do not u
     const next = await reopen();
     expect(idsOf(next.catalog)).toEqual(others);
     expect(tracesOf(next.files, photoId)).toEqual([]);
+});
+
+test('a deletion that cannot remove the photo rejects when storage is low too', async () => {
+    const { catalog, files, photoId } = await setUp();
+    files.capacityBytes = 1e6;
+    files.intercept = ({ method, uri }) =>
+        method === 'remove' && uri.endsWith('.jpg') ? 'fail' : undefined;
+    await expect(catalog.deletePhotos([photoId])).rejects.toMatchObject({ name: 'SaveError' });
 });
 
 test('a thumbnail and an analysis that finish after the deletion leave nothing', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createMemoryFiles } from '@/test/fakes/memory-files';
-import { openTestCatalog, settle } from '@/test/fakes/test-catalog';
+import { openTestCatalog, settle, startTestCatalog } from '@/test/fakes/test-catalog';
 import {
     copyOfDisk,
     entriesOf,
@@ -79,6 +79,45 @@ describe('damage', () => {
         expect(idsOf(catalog)).toEqual(photoIds);
         expect(catalog.count(`child:${mia.id}`)).toBe(3);
         expect(catalog.damagedFileCount()).toBe(1);
+    });
+
+    test('the readable lines of a damaged file survive a crash at any point of the launch', async () => {
+        const { files: disk, mia, mondayRecords } = await setUp();
+        disk.put(mondayRecords, textOf(disk, mondayRecords).slice(0, -50));
+        let hasCrashed = true;
+        for (let crashIndex = 0; hasCrashed; crashIndex += 1) {
+            const files = copyOfDisk(disk);
+            let operationCount = 0;
+            files.intercept = () => (operationCount++ === crashIndex ? 'stopMidway' : undefined);
+            const app = startTestCatalog({ files });
+            await Promise.race([app.catalog.loaded, files.stopped]);
+            hasCrashed = operationCount > crashIndex;
+
+            const { catalog } = await app.reopen();
+            expect(catalog.count(`child:${mia.id}`)).toBe(3);
+            expect(catalog.damagedFileCount()).toBe(1);
+        }
+    });
+
+    test('the readable lines of a damaged file survive launches on a full disk', async () => {
+        const { files, reopen, mia, mondayRecords } = await setUp();
+        files.put(mondayRecords, textOf(files, mondayRecords).slice(0, -50));
+        files.capacityBytes = 0;
+        const { catalog } = await (await reopen()).reopen();
+        expect(catalog.count(`child:${mia.id}`)).toBe(3);
+        expect(catalog.damagedFileCount()).toBe(1);
+    });
+
+    test('a damaged file found on a full disk is kept aside in full by the next write', async () => {
+        const { files, reopen, noah, mondayRecords, photoIds } = await setUp();
+        const damagedText = textOf(files, mondayRecords).slice(0, -50);
+        files.put(mondayRecords, damagedText);
+        files.capacityBytes = 0;
+        const app = await reopen();
+        app.files.capacityBytes = 1e9;
+        await app.tag(photoIds, noah.id);
+        const copies = urisMatching(app.files, /damaged/).map((uri) => textOf(app.files, uri));
+        expect(copies).toEqual([damagedText]);
     });
 
     test('whichever byte of a day’s file changes, every photo is there once', async () => {
@@ -264,4 +303,17 @@ test('every launch keeps the whole catalog out of cloud backups, before any phot
     await settle();
     expect([...files.contents().keys()].filter((uri) => !uri.startsWith(folder))).toEqual([]);
     expect((await first.reopen()).files.excludedFromBackup).toEqual([folder]);
+});
+
+test.each([
+    ['photo', (app) => app.capture()],
+    ['child', (app) => app.catalog.addChild('Mia')],
+])('a backup exclusion that failed at launch is retried for the first %s', async (_name, add) => {
+    const files = createMemoryFiles();
+    files.intercept = ({ method }) =>
+        ['makeFolder', 'excludeFromBackup'].includes(method) ? 'fail' : undefined;
+    const app = await openTestCatalog({ files });
+    files.intercept = undefined;
+    await add(app);
+    expect(files.excludedFromBackup).toEqual([`${files.documentFolder}catalog/`]);
 });

@@ -26,6 +26,8 @@ export class DayFolder {
     private deleting: readonly PhotoEntry[] = [];
     /** The entries hold something that follows from other files, and the records lack it. */
     private areRecordsBehind = false;
+    /** Set while the only record file is damaged and holds entries. Precedes its replacement. */
+    private copyDamagedRecords: (() => Promise<void>) | undefined;
     private readonly records: RecordFile;
 
     /** `names` is the folder's listing. */
@@ -46,7 +48,10 @@ export class DayFolder {
         const entries = recorded?.entries ?? [];
         const found = await adoptUnrecordedPhotos(this.files, { day: this.day, names, entries });
         for (const name of found.damagedNames) await root.keepAside(this.uri, name);
-        if (stored && recorded?.isDamaged) await root.keepAside(this.uri, stored.name);
+        if (stored && recorded?.isDamaged) {
+            if (entries.length === 0) await root.keepAside(this.uri, stored.name);
+            else this.copyDamagedRecords = () => root.copyDamagedRecords(this.day, stored.name);
+        }
         this.entries = found.entries;
         this.areRecordsBehind = found.entries !== entries || recorded?.isDamaged === true;
 
@@ -60,7 +65,7 @@ export class DayFolder {
         if (entries.some((entry) => !unchanged.has(entry) && !isEntryOfDay(entry, this.day))) {
             throw new TypeError('This record would not be readable again');
         }
-        await this.records.write(encodeEntries([...entries, ...this.deleting]));
+        await this.writeRecords(entries);
         this.entries = entries;
         this.areRecordsBehind = false;
     }
@@ -77,7 +82,7 @@ export class DayFolder {
     async markInRecords(photoIds: ReadonlySet<string>): Promise<void> {
         const isChosen = ({ photo }: PhotoEntry) => photoIds.has(photo.id);
         const entries = this.entries.map((entry) => (isChosen(entry) ? asDeleted(entry) : entry));
-        await this.records.write(encodeEntries([...entries, ...this.deleting]));
+        await this.writeRecords(entries);
         this.hide(isChosen);
     }
 
@@ -95,7 +100,10 @@ export class DayFolder {
         }
     }
 
-    /** Removes what no entry needs, and brings the records up to date. Space is freed first. */
+    /**
+     * Removes the files that no entry needs, and rejects if it cannot. Then updates the records;
+     * if that fails, the deletion marks remain for the next call or launch.
+     */
     async tidy(listing?: readonly string[]): Promise<void> {
         const { files } = this;
         if (this.deleting.length > 0) await files.remove(outgoingFolder(files));
@@ -108,7 +116,7 @@ export class DayFolder {
         for (const name of this.ownerlessCompanions(names)) await files.remove(this.uri + name);
         const markerUris = markedIds(names).map((id) => this.uri + markerName(id));
         for (const uri of markerUris) await files.write(uri, '').catch(() => files.remove(uri));
-        await this.catchUpRecords();
+        if (!(await succeeds(this.catchUpRecords()))) return;
         for (const uri of markerUris) await files.remove(uri);
     }
 
@@ -117,6 +125,12 @@ export class DayFolder {
         if (this.entries.length + this.deleting.length === 0) await this.records.remove();
         else if (this.areRecordsBehind) await this.save(this.entries);
         await this.records.removeOutdated();
+    }
+
+    private async writeRecords(entries: readonly PhotoEntry[]) {
+        await this.copyDamagedRecords?.();
+        this.copyDamagedRecords = undefined;
+        await this.records.write(encodeEntries([...entries, ...this.deleting]));
     }
 
     private hide(isDeleted: (entry: PhotoEntry) => boolean) {

@@ -1,6 +1,6 @@
 import type { Files } from '@/lib/catalog/files';
 import { succeeds } from '@/utils/succeeds';
-import { ROOT_PATH } from './layout';
+import { dayPath, ROOT_PATH } from './layout';
 import { onceSuccessful } from './once-successful';
 
 /** Raise it with any change that an older release would misread. */
@@ -29,6 +29,16 @@ export class Root {
     /** Must succeed before anything else is read or written. */
     readonly open = onceSuccessful(() => this.read());
 
+    private readonly excludeFromBackup = onceSuccessful(() =>
+        this.files.excludeFromBackup(this.folder)
+    );
+
+    /** Also retries the backup exclusion, which fails at a first launch on a full disk. */
+    async makeSubfolder(uri: string): Promise<void> {
+        await this.files.makeFolder(uri);
+        await succeeds(this.excludeFromBackup());
+    }
+
     get damagedFileCount(): number {
         return this.damagedNames.size;
     }
@@ -38,6 +48,18 @@ export class Root {
         const asideName = `${DAMAGED_PREFIX}${this.newId()}-${name}`;
         await this.files.move(folder + name, this.folder + asideName);
         this.damagedNames.add(asideName);
+    }
+
+    /**
+     * For a partly readable record file, which must stay in place until its entries are rewritten.
+     * Idempotent, and counts the damage even if the copy fails.
+     */
+    async copyDamagedRecords(day: string, name: string): Promise<void> {
+        const { files, folder } = this;
+        const copyName = `${DAMAGED_PREFIX}${day}-${name}`;
+        this.damagedNames.add(copyName);
+        await files.remove(folder + copyName);
+        await files.copy(files.documentFolder + dayPath(day) + name, folder + copyName);
     }
 
     async discardDamagedFiles(): Promise<void> {
@@ -56,7 +78,7 @@ export class Root {
         );
         // A first launch on a full disk still opens, and the next launch makes up for it.
         if (format === 0) await succeeds(this.create());
-        await succeeds(files.excludeFromBackup(folder));
+        await succeeds(this.excludeFromBackup());
         if (format > FORMAT) throw new NewerFormatError(`The catalog has format ${format}`);
         for (const name of names) if (name.startsWith(DAMAGED_PREFIX)) this.damagedNames.add(name);
     }

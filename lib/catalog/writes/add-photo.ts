@@ -9,7 +9,7 @@ import { succeeds } from '@/utils/succeeds';
 
 /** The file goes in before its record, so after a crash between the two it is taken back. */
 export async function addPhoto(store: Store, capture: Capture): Promise<PhotoEntry> {
-    const { files, days, thumbnails, newId } = store;
+    const { files, root, days, thumbnails, newId } = store;
     const { temporaryUri, cameraFacing } = capture;
     let unsavedUri: string | undefined = temporaryUri;
     try {
@@ -22,7 +22,7 @@ export async function addPhoto(store: Store, capture: Capture): Promise<PhotoEnt
             const rank = folder.entries.filter(({ photo }) => photo.takenAt === takenAt).length;
             const name = photoName(identity, rank);
             const entry = newEntry({ ...identity, ...measures, fileUri: folder.path + name });
-            if (folder.entries.length === 0) await files.makeFolder(folder.uri);
+            if (folder.entries.length === 0) await root.makeSubfolder(folder.uri);
             await files.move(temporaryUri, folder.uri + name);
             unsavedUri = folder.uri + name;
             await folder.save(withEntry(folder.entries, entry));

@@ -1,12 +1,14 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { View } from 'react-native';
+import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { useCatalogValue } from '@/hooks/use-catalog';
 import { useI18n } from '@/hooks/use-i18n';
 import type { PhotoFilter } from '@/lib/catalog/catalog';
 import { useColors } from '@/theme/use-colors';
+import { useSelection } from '../hooks/use-selection';
 import { type Columns, type DensityStep, stepColumns } from '../utils/density';
 
 const STEPS = [
@@ -20,13 +22,15 @@ interface Props {
     onStep(step: DensityStep): void;
 }
 
-/** The photo count, and the pinch as two buttons, for one hand or a screen reader. */
+/** The photo count, and buttons for the pinch and the long-press, for one hand or a screen reader. */
 export function GridSummary({ filter, columns, onStep }: Props) {
     const { t } = useI18n();
     const { muted } = useColors();
     const count = useCatalogValue((catalog) => catalog.count(filter));
+    const isSelecting = useSelection(({ isActive }) => isActive);
+    const startSelection = useSelection((selection) => selection.start);
     return (
-        <View className="flex-row items-center pl-4 pr-[5px]">
+        <View className="flex-row items-center pl-4">
             <Text variant="subhead" tone="muted" className="flex-1">
                 {t('library.photoCount', { count })}
             </Text>
@@ -40,6 +44,13 @@ export function GridSummary({ filter, columns, onStep }: Props) {
                     onPress={() => onStep(step)}
                 />
             ))}
+            <Button
+                fill="none"
+                label={t('library.select')}
+                disabled={isSelecting}
+                className="max-w-[45%]"
+                onPress={startSelection}
+            />
         </View>
     );
 }

@@ -42,7 +42,7 @@ function SuggestionsButton({ onPress }: { onPress(): void }) {
             onPress={onPress}
         >
             {count > 0 && (
-                <View className="absolute -right-1 top-0 h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-surface bg-action px-1">
+                <View className="absolute -right-1 -top-1 h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-surface bg-action px-1">
                     <Text
                         variant="caption"
                         tone="white"

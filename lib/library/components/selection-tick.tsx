@@ -14,7 +14,7 @@ export function SelectionTick({ isTicked, size, overPhoto }: Props) {
         <View
             className={classes(
                 'items-center justify-center rounded-full border-[1.5px] border-muted',
-                isTicked ? 'border-action bg-action' : overPhoto && 'bg-black/20',
+                isTicked && 'border-action bg-action',
                 overPhoto && 'border-white'
             )}
             style={{ width: size, height: size }}

@@ -4,6 +4,7 @@ export interface Selection {
     /** Stays on when she deselects the last photo, so that she can start again with a drag. */
     isActive: boolean;
     photoIds: ReadonlySet<string>;
+    start(): void;
     /** Enters selection mode, if it is not on. */
     mark(photoIds: readonly string[], isSelected: boolean): void;
     /** Selects them all, or deselects them if they all are selected. */
@@ -19,6 +20,9 @@ export function createSelection() {
     return createStore<Selection>((set, get) => ({
         isActive: false,
         photoIds: new Set(),
+        start() {
+            set({ isActive: true });
+        },
         mark(photoIds, isSelected) {
             const selected = new Set(get().photoIds);
             for (const photoId of photoIds) {

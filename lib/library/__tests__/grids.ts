@@ -11,7 +11,7 @@ export function gridOf(daySizes, { columns = 3, width = 300, headingHeight = 40 
     return layOutGrid(sections, { columns, width, headingHeight });
 }
 
-export const anyColumns = fc.constantFrom(2, 3, 4, 5, 7);
+const anyColumns = fc.constantFrom(2, 3, 4, 5, 7);
 
 export const anyGrid = fc
     .tuple(

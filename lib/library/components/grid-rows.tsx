@@ -3,15 +3,16 @@ import { type ReactNode, type Ref, useCallback, useImperativeHandle, useMemo, us
 import { View } from 'react-native';
 import { useToday } from '../hooks/use-today';
 import type { GridView } from '../utils/drag-selection';
-import { type DayBlock, type GridLayout, topOfRow } from '../utils/grid-layout';
+import { type GridLayout, type GridRow, listRows, topOfRow } from '../utils/grid-layout';
 import { DayHeading } from './day-heading';
 import { PhotoRow } from './photo-row';
+
+/** A grid at offset 0 stays there when a day is inserted above its first row. */
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: 0 };
 
 interface Props {
     ref: Ref<GridView>;
     layout: GridLayout;
-    /** Shown at the top when the list mounts. */
-    firstRow: number;
     height: number;
     coveredHeight: number;
     canScroll: boolean;
@@ -23,7 +24,6 @@ interface Props {
 export function GridRows({
     ref,
     layout,
-    firstRow,
     height,
     coveredHeight,
     canScroll,
@@ -31,33 +31,35 @@ export function GridRows({
     children,
 }: Props) {
     const today = useToday();
-    const list = useRef<FlashListRef<DayBlock>>(null);
+    const list = useRef<FlashListRef<GridRow>>(null);
 
     useImperativeHandle(ref, () => ({
         layout,
         visibleHeight: height - coveredHeight,
         toGrid: ({ x, y }) => ({ x, y: y + (list.current ? viewTop(list.current, layout) : 0) }),
+        async scrollToRow(rowIndex, viewY) {
+            const target = { index: rowIndex, viewOffset: -viewY, animated: false };
+            await list.current?.scrollToIndex(target);
+            // Android runs a scroll command before it mounts the same batch's layout, so it clamps
+            // the first one to the previous content height.
+            await list.current?.scrollToIndex(target);
+        },
         scrollBy(distance) {
             const offset = (list.current?.getAbsoluteLastScrollOffset() ?? 0) + distance;
             list.current?.scrollToOffset({ offset, animated: false });
         },
     }));
 
-    const dayOfEachRow = useMemo(() => {
-        const rows = new Array<DayBlock>(layout.rowCount);
-        for (const day of layout.days) rows.fill(day, day.firstRow, day.firstRow + day.rowCount);
-        return rows;
-    }, [layout]);
-
+    const rows = useMemo(() => listRows(layout), [layout]);
     const { columns, rowHeight } = layout;
-    const renderRow = useCallback<ListRenderItem<DayBlock>>(
-        ({ item: day, index }) =>
-            index === day.firstRow ? (
-                <DayHeading section={day.section} today={today} />
+    const renderRow = useCallback<ListRenderItem<GridRow>>(
+        ({ item: row }) =>
+            row.type === 'heading' ? (
+                <DayHeading section={row.section} today={today} />
             ) : (
                 <PhotoRow
-                    section={day.section}
-                    start={(index - day.firstRow - 1) * columns}
+                    section={row.section}
+                    start={row.startIndex}
                     columns={columns}
                     height={rowHeight}
                     onPressPhoto={onPressPhoto}
@@ -69,11 +71,12 @@ export function GridRows({
     return (
         <FlashList
             ref={list}
-            data={dayOfEachRow}
+            data={rows}
             renderItem={renderRow}
-            keyExtractor={(day, row) => `${day.section.day}/${row - day.firstRow}`}
-            getItemType={(day, row) => (row === day.firstRow ? 'heading' : 'photos')}
-            initialScrollIndex={firstRow > 0 ? firstRow : undefined}
+            // With `columns` in the key, FlashList's scroll anchoring cannot undo `scrollToRow`.
+            keyExtractor={(row) => `${columns}/${row.section.day}/${row.type}/${row.startIndex}`}
+            getItemType={(row) => row.type}
+            maintainVisibleContentPosition={SCROLL_ANCHORING}
             scrollEnabled={canScroll}
             ListHeaderComponent={<View>{children}</View>}
             contentContainerStyle={{ paddingBottom: coveredHeight }}
@@ -82,7 +85,7 @@ export function GridRows({
 }
 
 /** The list only estimates the rows that it has not drawn, so count from one that is in view. */
-function viewTop(list: FlashListRef<DayBlock>, layout: GridLayout): number {
+function viewTop(list: FlashListRef<GridRow>, layout: GridLayout): number {
     const row = Math.max(0, list.getFirstVisibleIndex());
     const drift = (list.getLayout(row)?.y ?? 0) - topOfRow(layout, row);
     return list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - drift;

@@ -1,16 +1,15 @@
-import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 import { useSaveAttempt } from '@/hooks/use-save-attempt';
 import type { DaySection, PhotoFilter } from '@/lib/catalog/catalog';
 import { updateSettings, useSettings } from '@/stores/settings';
 import { useDensityPinch } from '../hooks/use-density-pinch';
 import { useDragGestures } from '../hooks/use-drag-gestures';
 import { useSelectionStore } from '../hooks/use-selection';
-import { type DensityStep, firstRowKeepingPlace, stepColumns } from '../utils/density';
+import { type DensityStep, stepColumns } from '../utils/density';
 import type { GridView, ViewPoint } from '../utils/drag-selection';
-import { layOutGrid } from '../utils/grid-layout';
+import { layOutGrid, photoNear, rowOfPosition } from '../utils/grid-layout';
 import { useHeadingHeight } from './day-heading';
 import { GridRows } from './grid-rows';
 import { GridSummary } from './grid-summary';
@@ -37,25 +36,33 @@ export function TouchGrid({ filter, sections, header, frame, coveredHeight, onOp
         [sections, columns, frame.width, headingHeight]
     );
     const view = useRef<GridView>(null);
-    const [start, setStart] = useState({ pinches: 0, row: 0 });
+    /** The photo at a pinch's focal point; set until the new column count is laid out. */
+    const pinchAnchor = useRef<{ photoIndex: number; viewY: number }>(undefined);
 
     const changeDensity = useCallback(
         (step: DensityStep, focus?: ViewPoint) => {
             const gridColumns = stepColumns(columns, step);
             if (gridColumns === undefined) return;
             if (focus && view.current) {
-                const next = layOutGrid(sections, { ...layout, columns: gridColumns });
-                const row = firstRowKeepingPlace(layout, next, view.current.toGrid(focus), focus.y);
-                setStart(({ pinches }) => ({ pinches: pinches + 1, row }));
+                const { position } = photoNear(view.current.layout, view.current.toGrid(focus));
+                pinchAnchor.current = { photoIndex: position, viewY: focus.y };
             }
             attemptSave(updateSettings({ gridColumns }));
         },
-        [attemptSave, columns, layout, sections]
+        [attemptSave, columns]
     );
+
+    useLayoutEffect(() => {
+        if (!pinchAnchor.current) return;
+        const { photoIndex, viewY } = pinchAnchor.current;
+        pinchAnchor.current = undefined;
+        view.current?.scrollToRow(rowOfPosition(layout, photoIndex), viewY - layout.rowHeight / 2);
+    }, [layout]);
 
     const pinch = useDensityPinch(changeDensity);
     const { gestures: drags, isPartOfDrag } = useDragGestures(view);
-    const gesture = useMemo(() => Gesture.Race(pinch.gesture, ...drags), [pinch.gesture, drags]);
+    // The pinch handles each event last, because its step can unmount the event's target.
+    const gesture = useMemo(() => Gesture.Race(...drags, pinch.gesture), [pinch.gesture, drags]);
 
     const pressPhoto = useCallback(
         (photoId: string) => {
@@ -70,21 +77,17 @@ export function TouchGrid({ filter, sections, header, frame, coveredHeight, onOp
     return (
         <GestureDetector gesture={gesture} touchAction="pan-y">
             <View collapsable={false} style={StyleSheet.absoluteFill}>
-                <Animated.View style={[StyleSheet.absoluteFill, pinch.style]}>
-                    <GridRows
-                        key={start.pinches}
-                        ref={view}
-                        layout={layout}
-                        firstRow={start.row}
-                        height={frame.height}
-                        coveredHeight={coveredHeight}
-                        canScroll={!pinch.isPinching}
-                        onPressPhoto={pressPhoto}
-                    >
-                        {header}
-                        <GridSummary filter={filter} columns={columns} onStep={changeDensity} />
-                    </GridRows>
-                </Animated.View>
+                <GridRows
+                    ref={view}
+                    layout={layout}
+                    height={frame.height}
+                    coveredHeight={coveredHeight}
+                    canScroll={!pinch.isPinching}
+                    onPressPhoto={pressPhoto}
+                >
+                    {header}
+                    <GridSummary filter={filter} columns={columns} onStep={changeDensity} />
+                </GridRows>
             </View>
         </GestureDetector>
     );

@@ -33,8 +33,9 @@ export function useDragGestures(view: RefObject<GridView | null>) {
             pan
                 .runOnJS(true)
                 .maxPointers(1)
-                .onBegin(({ x, y }) => {
-                    touchDown.current = { x, y };
+                // Not onBegin, which iOS calls again on activation, after the finger has moved.
+                .onTouchesDown(({ changedTouches: [touch] }) => {
+                    if (touch) touchDown.current = { x: touch.x, y: touch.y };
                     ignorePressesUntil.current = 0;
                 })
                 .onStart(() => {

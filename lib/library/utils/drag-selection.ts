@@ -16,6 +16,8 @@ export interface GridView {
     visibleHeight: number;
     toGrid(point: ViewPoint): GridPoint;
     scrollBy(distance: number): void;
+    /** Scrolls until the top of row `rowIndex` is `viewY` points below the top of the view. */
+    scrollToRow(rowIndex: number, viewY: number): void;
 }
 
 export interface Drag {

@@ -20,7 +20,13 @@ export interface DayBlock {
 export interface GridLayout extends GridMeasures {
     days: readonly DayBlock[];
     rowHeight: number;
-    rowCount: number;
+}
+
+export interface GridRow {
+    type: 'heading' | 'photos';
+    section: DaySection;
+    /** The index in `section.photoIds` of the row's first photo; 0 for a heading. */
+    startIndex: number;
 }
 
 /** Points from the top left of the first heading. */
@@ -44,7 +50,19 @@ export function layOutGrid(sections: readonly DaySection[], measures: GridMeasur
         firstPosition += section.photoIds.length;
         return day;
     });
-    return { ...measures, days, rowHeight, rowCount: firstRow };
+    return { ...measures, days, rowHeight };
+}
+
+/** Each row is a distinct object: FlashList renders a recycled view only if its item changes. */
+export function listRows({ days, columns }: GridLayout): GridRow[] {
+    const rows: GridRow[] = [];
+    for (const { section } of days) {
+        rows.push({ type: 'heading', section, startIndex: 0 });
+        for (let startIndex = 0; startIndex < section.photoIds.length; startIndex += columns) {
+            rows.push({ type: 'photos', section, startIndex });
+        }
+    }
+    return rows;
 }
 
 /** The last day that starts at or before `value`, or else the first. The grid must not be empty. */
@@ -70,14 +88,6 @@ export function topOfRow(layout: GridLayout, row: number): number {
     const { top, firstRow } = findDay(layout, 'firstRow', row);
     if (row === firstRow) return top;
     return top + layout.headingHeight + (row - firstRow - 1) * layout.rowHeight;
-}
-
-/** Beyond either end of the grid, the row at that end. */
-export function rowAt(layout: GridLayout, y: number): number {
-    const { top, firstRow, rowCount } = findDay(layout, 'top', y);
-    const belowHeading = y - top - layout.headingHeight;
-    if (belowHeading < 0) return firstRow;
-    return firstRow + Math.min(1 + Math.floor(belowHeading / layout.rowHeight), rowCount - 1);
 }
 
 export function rowOfPosition(layout: GridLayout, position: number): number {

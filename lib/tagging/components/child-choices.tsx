@@ -1,6 +1,6 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Checkbox, type Checked } from '@/components/checkbox';
@@ -32,12 +32,19 @@ export function ChildChoices({
     const { bottom } = useSafeAreaInsets();
     const Input = useSheetTextInput();
     const roster = useRosterWithNewcomersFirst();
+    const scrollView = useRef<BottomSheetScrollViewMethods>(null);
+
+    // An added child is inserted at the top of the list, which may be scrolled out of view.
+    useEffect(() => {
+        scrollView.current?.scrollTo({ y: 0 });
+    }, [roster.length]);
+
     return (
         <>
             <View className="border-b border-divider px-4 pb-3 pt-3">
                 <AddChildField form={newChild} Input={Input} />
             </View>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
                 {children}
                 {roster.length === 0 && (
                     <EmptyState

@@ -189,4 +189,13 @@ test.describe('at 320 by 568 points', () => {
         await expect(getAddChildField(page)).toBeInViewport();
         await expect(getTagSheet(page).getByRole('checkbox', { checked: true })).toHaveCount(0);
     });
+
+    test('adding a child scrolls its checkbox into view', async ({ page, app, touch }) => {
+        await openTagSheet({ page, app, touch }, { children: CLASS_OF_24, photos: 1 });
+        await touch.drag({ x: 150, y: 520 }, { x: 150, y: 200 });
+        await expect(getTagCheckbox(page, 'Child A')).not.toBeInViewport();
+
+        await addChild(page, 'Mia');
+        await expect(getTagCheckbox(page, 'Mia')).toBeInViewport({ ratio: 0.99 });
+    });
 });

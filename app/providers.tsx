@@ -6,7 +6,7 @@ import { CatalogProvider } from '@/hooks/use-catalog';
 import { OpenSystemSettingsProvider } from '@/hooks/use-open-system-settings';
 import { AnalyticsProvider } from '@/lib/analytics/components/analytics-provider';
 import { CameraServicesProvider } from '@/lib/camera/hooks/use-camera-services';
-import { openCatalog } from '@/lib/catalog/open-catalog';
+import { getOrOpenCatalog } from '@/lib/catalog/open-catalog';
 import { SharingProvider } from '@/lib/sharing/components/sharing-provider';
 import { SuggestionsProvider } from '@/lib/suggestions/components/suggestions-provider';
 import { PagerProvider } from '@/lib/viewer/hooks/use-pager';
@@ -15,7 +15,7 @@ import type { Services } from './services';
 
 export function Providers({ services, children }: PropsWithChildren<{ services: Services }>) {
     const { files, thumbnailer, SafeArea = SafeAreaProvider } = services;
-    const [catalog] = useState(() => openCatalog({ files, thumbnailer, newId: randomUUID }));
+    const [catalog] = useState(() => getOrOpenCatalog({ files, thumbnailer, newId: randomUUID }));
     return (
         <GestureHandlerRootView>
             <SafeArea>

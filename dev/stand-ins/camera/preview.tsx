@@ -41,7 +41,12 @@ export function StandInPreview({
             picture.current?.removeAttribute('hidden');
             onStarted(lens);
         }, START_MS);
+        // Clears the failure that a missing or denied webcam reported.
+        const unsubscribe = useCameraScene.subscribe((current, previous) => {
+            if (previous.kind === 'webcam' && current.kind === 'image') onStarted(lens);
+        });
         return () => {
+            unsubscribe();
             clearTimeout(starting);
             lens.stop();
             onStopped();

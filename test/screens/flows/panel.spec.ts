@@ -180,6 +180,22 @@ test('the shutter captures the webcam', async ({ phone, panel }) => {
     await expect(video).toHaveJSProperty('videoHeight', photo.height);
 });
 
+test('the drawn class restores the camera after a denied webcam', async ({
+    context,
+    phone,
+    panel,
+}) => {
+    await context.clearPermissions();
+    await context.grantPermissions([]);
+    await openCamera(phone);
+    await getButton(panel, 'Webcam').click();
+    await expect(getButton(phone, 'Try again')).toBeVisible();
+
+    await getButton(panel, 'Drawn class').click();
+    await expect(getButton(phone, 'Try again')).toBeHidden();
+    await takePhotos(phone, 1);
+});
+
 test('each pinch button changes the grid by one step', async ({ phone, panel }) => {
     await openCamera(phone);
     await takePhotos(phone, 1);

@@ -75,8 +75,10 @@ test('without the models she can still shoot and tag, and is told why photos wai
 });
 
 test('analysis waits until the app is in the foreground', async ({ app, page, touch }) => {
+    // `modelsFail` keeps the photo pending until the second launch.
+    await app.open({ photos: [UNANALYSED_MIA], switches: { modelsFail: true } });
     await app.close();
-    await page.evaluate((photo) => window.cubbyroll.seed({ photos: [photo] }), UNANALYSED_MIA);
+    await app.setSwitches({ modelsFail: false });
     await setVisibility(page, 'hidden');
     await app.launch();
     await touch.hold(3 * PAUSE_AFTER_CAPTURE_MS);

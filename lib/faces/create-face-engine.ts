@@ -11,7 +11,7 @@ import type { ModelRunner } from './model-runner';
 import { type Calibration, calibrateFeatures, decodeProjection } from './steps/calibrate';
 
 /** Increment when the embedder or the alignment changes. A new calibration has its own `id`. */
-const PIPELINE_VERSION = 2;
+const PIPELINE_VERSION = 3;
 const CROP_SIZE = { width: 192, height: 192 };
 /** Of the face's box: hair and chin stay inside a round avatar. */
 const CROP_FACTOR = 1.6;

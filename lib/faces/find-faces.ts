@@ -7,6 +7,7 @@ import { confirmFaces } from './steps/confirm';
 import { detectCandidates } from './steps/detect';
 import { embedFaces, FACES_PER_RUN } from './steps/embed';
 import { isMatchable, measureQuality } from './steps/quality';
+import { sharpenFace } from './steps/sharpen';
 
 export type FaceModels = Record<ModelName, Model>;
 
@@ -41,7 +42,7 @@ export async function findFaces(
         for (const face of located.slice(first, first + FACES_PER_RUN)) {
             const aligned = await alignFace(photo, fitAlignment(face.landmarks), yieldControl);
             batch.push({
-                aligned,
+                aligned: await sharpenFace(aligned, yieldControl),
                 box: face.box,
                 matchable: isMatchable(measureQuality(face.landmarks, aligned)),
             });

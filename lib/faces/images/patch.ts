@@ -54,6 +54,8 @@ function sampleRow(
     const stepY = toPhoto.b * scaleY;
     const lastX = width - 1;
     const lastY = height - 1;
+    // Bundlers compile each use of an import to a property lookup, which is slow in this loop.
+    const levelsPerUnit = LEVELS_PER_UNIT;
     let inputIndex = row * side * CHANNELS;
 
     // No calls in this loop, not even to Math: Hermes does not inline them.
@@ -78,7 +80,7 @@ function sampleRow(
             let lower = bytes[below] ?? 0;
             upper += ((bytes[above + rightOffset] ?? 0) - upper) * fractionX;
             lower += ((bytes[below + rightOffset] ?? 0) - lower) * fractionX;
-            input[inputIndex++] = (upper + (lower - upper) * fractionY) / LEVELS_PER_UNIT - 1;
+            input[inputIndex++] = (upper + (lower - upper) * fractionY) / levelsPerUnit - 1;
         }
     }
 }

@@ -5,6 +5,8 @@ import { readPatch, samplePatch } from '../images/patch';
 import { fitTransform, getScale, getTransformedBounds, type Transform } from '../transform';
 
 export const ALIGNED_SIDE = 112;
+/** Patch pixels per aligned pixel. At 1, the downscale and the warp would each blur the face. */
+const OVERSAMPLING = 2;
 
 /** Left and right as seen in the photo. */
 export type Landmarks = Record<'leftEye' | 'rightEye' | 'nose' | 'mouthLeft' | 'mouthRight', Point>;
@@ -25,7 +27,7 @@ export async function alignFace(photo: Bitmap, toPhoto: Transform, yieldControl:
     const patch = await readPatch(
         photo,
         getTransformedBounds(toPhoto, ALIGNED_SIDE),
-        1 / getScale(toPhoto)
+        OVERSAMPLING / getScale(toPhoto)
     );
     return samplePatch(patch, toPhoto, ALIGNED_SIDE, yieldControl);
 }

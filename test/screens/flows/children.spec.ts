@@ -120,6 +120,14 @@ test('a name stays in the field when its write fails', async ({ page, app }) => 
     await expect(getChildRows(page)).toHaveCount(0);
 });
 
+test('Rename moves the focus from Add child to its own field', async ({ page, app }) => {
+    await app.open({ children: ['Mia'] });
+    await app.goTo('Children');
+    await getAddChildField(page).tap();
+    await getButton(page, 'Rename Mia').tap();
+    await expect(getRenameField(page)).toBeFocused();
+});
+
 test('Rename rejects the name of another child', async ({ page, app }) => {
     await app.open({ children: ['Leo', 'Mia'] });
     await app.goTo('Children');

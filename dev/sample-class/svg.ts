@@ -26,7 +26,7 @@ export function toSvg(width: number, height: number, art: Art): string {
     return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${markup(art)}</svg>`;
 }
 
-export function markup(art: Art): string {
+function markup(art: Art): string {
     return typeof art === 'object' ? art.map(markup).join('') : art || '';
 }
 

@@ -53,7 +53,7 @@ export const picture = (hue: number): Art => [
     place({ x: 112, y: -8 }, cup(paint(hue + 4), lighter(paint(hue + 4), 0.4))),
 ];
 
-export const cup = (colour: string, drink = '#FFFFFF'): Art => [
+const cup = (colour: string, drink = '#FFFFFF'): Art => [
     shape('M-21 -46H21L17 -4Q0 4 -17 -4Z', colour),
     oval(0, -46, 21, 7, darker(colour, 0.15)),
     oval(0, -45, 17, 5, drink),

@@ -1,6 +1,6 @@
 import type { AnalyticsEvent, AnalyticsSink } from '@/lib/analytics/utils/sink';
 
-export interface MemorySink extends AnalyticsSink {
+interface MemorySink extends AnalyticsSink {
     batches: (readonly AnalyticsEvent[])[];
     isFailing: boolean;
     delayMs: number;

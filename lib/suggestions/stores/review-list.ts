@@ -22,8 +22,6 @@ interface ReviewListState {
     arrivalCounts: ReadonlyMap<string, number>;
 }
 
-export type ReviewList = ReturnType<typeof createReviewList>;
-
 /**
  * The pending suggestions as they stood at the last `relist`. Nothing that the catalog does adds,
  * removes or moves a card: newcomers are only counted.

@@ -1,6 +1,6 @@
 import type { Centroid } from '@/lib/suggestions/utils/suggestion-rule';
 
-export interface ReferenceEmbedding {
+interface ReferenceEmbedding {
     childId: string;
     embedding: Float32Array;
 }

@@ -48,7 +48,7 @@ export function Navigator({
                     name="Viewer"
                     component={ViewerScreen}
                     // From iOS 26 a swipe anywhere goes back; here it turns the page.
-                    options={{ fullScreenGestureEnabled: false }}
+                    options={{ animation: 'fade', fullScreenGestureEnabled: false }}
                 />
             </Stack.Navigator>
         </NavigationContainer>

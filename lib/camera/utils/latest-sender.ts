@@ -1,40 +1,56 @@
-const MAX_REFUSALS = 3;
-const RETRY_AFTER_MS = 150;
+const MAX_ATTEMPTS = 3;
+const RETRY_DELAY_MS = 150;
 
 /**
- * Passes a gesture's stream of values to the camera with one call in flight, skipping to the newest
- * each time. Android cancels a call that another overtakes, and may refuse one just after starting.
+ * How long a pending call delays a newer value: one preview frame. CameraX resolves a zoom call
+ * several frames later, and a bias call only once auto-exposure converges, which may never happen.
+ */
+export const CALL_TIMEOUT_MS = 33;
+
+/**
+ * Throttles a gesture's values to `deliver`, always skipping to the newest. Android rejects a call
+ * that a newer one supersedes, which is ignored, and may reject one just after start, which is retried.
  */
 export function createLatestSender(deliver: (value: number) => Promise<void>) {
-    let wanted: number | undefined;
-    let delivered: number | undefined;
-    let isSending = false;
+    let targetValue: number | undefined;
+    let latestCall: { value: number } | undefined;
+    let attemptCount = 0;
+    let delayTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function catchUp() {
-        isSending = true;
-        let refusals = 0;
-        while (wanted !== undefined && wanted !== delivered && refusals < MAX_REFUSALS) {
-            const value = wanted;
-            try {
-                await deliver(value);
-                delivered = value;
-            } catch {
-                refusals += 1;
-                await new Promise((resolve) => setTimeout(resolve, RETRY_AFTER_MS));
-            }
-            if (wanted !== value) refusals = 0;
+    async function sendTargetValue() {
+        clearTimeout(delayTimer);
+        delayTimer = undefined;
+        if (targetValue === undefined || targetValue === latestCall?.value) return;
+        if (attemptCount === MAX_ATTEMPTS) return;
+
+        const call = { value: targetValue };
+        latestCall = call;
+        attemptCount += 1;
+        scheduleSend(CALL_TIMEOUT_MS);
+        try {
+            await deliver(call.value);
+            if (call === latestCall) sendTargetValue();
+        } catch {
+            if (call !== latestCall) return;
+            latestCall = undefined;
+            scheduleSend(RETRY_DELAY_MS);
         }
-        isSending = false;
+    }
+
+    function scheduleSend(delayMs: number) {
+        clearTimeout(delayTimer);
+        delayTimer = setTimeout(sendTargetValue, delayMs);
     }
 
     return {
         send(value: number) {
-            wanted = value;
-            if (!isSending) catchUp();
+            targetValue = value;
+            attemptCount = 0;
+            if (delayTimer === undefined) sendTargetValue();
         },
         /** Drops the value that is waiting, if any. */
         cancel() {
-            wanted = undefined;
+            targetValue = undefined;
         },
     };
 }

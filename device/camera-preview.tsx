@@ -28,7 +28,8 @@ export function DevicePreview({
     const handOverLens = () => {
         const view = cameraRef.current;
         const controller = view?.controller;
-        if (!controller) return;
+        // Android also ends an interruption when the camera closes or retries, while it is not open.
+        if (!view || !controller?.isConnected) return;
         onStarted({
             zoomRange: { min: controller.minZoom, max: controller.maxZoom },
             biasRange: {

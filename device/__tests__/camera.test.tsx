@@ -27,6 +27,7 @@ function mountPreview() {
     };
     const output = { capturePhotoToFile: jest.fn(async () => ({ filePath: '/app/tmp/1.jpeg' })) };
     const controller = {
+        isConnected: true,
         minZoom: 0.6,
         maxZoom: 10,
         setZoom: jest.fn(),
@@ -130,6 +131,14 @@ test('an interruption is a stop and a start; errors and turns are passed on', ()
     expect(events.onStopped).toHaveBeenCalledTimes(2);
     expect(events.onFailed).toHaveBeenCalledTimes(1);
     expect(events.onTurned).toHaveBeenCalledWith(-90);
+});
+
+test('the end of an interruption is no start while the camera is still closed', () => {
+    const { props, view, controller, events } = mountPreview();
+    props.ref.current = view;
+    controller.isConnected = false;
+    props.onInterruptionEnded();
+    expect(events.onStarted).not.toHaveBeenCalled();
 });
 
 test.each([

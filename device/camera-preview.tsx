@@ -74,7 +74,10 @@ export async function listFacings(): Promise<CameraFacing[]> {
     return facings.filter((_, index) => devices[index] !== undefined);
 }
 
-/** iOS writes into `tmp/`, and Android `VisionCamera_*` into the cache folder. */
+/**
+ * iOS writes into `tmp/`. Android writes `CameraX*` into the cache directory and renames it to
+ * `VisionCamera_*`; a failed write leaves both.
+ */
 export function isCaptureFile(uri: string): boolean {
-    return /\/(tmp\/|VisionCamera_)[^/]+\.jpe?g$/.test(uri);
+    return /\/(tmp\/|VisionCamera_|CameraX)[^/]+\.jpe?g$/.test(uri);
 }

@@ -144,6 +144,7 @@ test('the end of an interruption is no start while the camera is still closed', 
 test.each([
     ['file:///private/var/mobile/Containers/Data/Application/A1/tmp/B2.jpeg', true],
     ['file:///data/user/0/app.cubbyroll/cache/VisionCamera_123.jpg', true],
+    ['file:///data/user/0/app.cubbyroll/cache/CameraX0b1c-4d.jpg', true],
     ['file:///data/user/0/app.cubbyroll/cache/ImageManipulator/c3.jpg', false],
     [
         'file:///var/mobile/Containers/Data/Application/A1/Library/Caches/ImageManipulator/D4.jpg',

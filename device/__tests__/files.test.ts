@@ -162,6 +162,13 @@ test('temporary files are the camera’s and the image library’s, as of the ca
     expect(await listing).toEqual([shots[Platform.OS], resized]);
 });
 
+test('on Android, temporary files include the partial file of a failed CameraX write', async () => {
+    const partialUri = 'file:///cache/CameraX0b1c-4d.jpg';
+    native.existing = ['file:///cache/', partialUri];
+    const expectedUris = { ios: [], android: [partialUri] }[Platform.OS];
+    expect(await deviceFiles.listTemporaryFiles()).toEqual(expectedUris);
+});
+
 test('iOS excludes the folder from iCloud backup, and Android leaves it to its manifest', async () => {
     await deviceFiles.excludeFromBackup('file:///My%20Documents/catalog/');
     const exclusion = ['file:///My Documents/catalog/', { NSURLIsExcludedFromBackupKey: true }];

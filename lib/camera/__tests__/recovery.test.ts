@@ -46,6 +46,29 @@ test('a stuck capture is given up, and still saved if it comes after all', async
     expect(captures).toHaveLength(2);
 });
 
+test('the cleanup of a failed capture spares a capture taken after a restart', async () => {
+    const { session, start, captures, photos, files } = await openSession();
+    const moveDurationMs = 2000;
+    start();
+    await pass();
+    files.intercept = ({ method }) =>
+        method === 'move'
+            ? new Promise((resolve) => setTimeout(resolve, moveDurationMs))
+            : undefined;
+    session.shoot();
+    session.shoot();
+    await captures[0].finish();
+    session.setVisibility('background');
+    await captures[1].fail();
+
+    session.setVisibility('shown');
+    start();
+    session.shoot();
+    await captures[2].finish();
+    await pass(10 * moveDurationMs);
+    expect(photos()).toMatchObject([{ width: 1 }, { width: 3 }]);
+});
+
 test('a camera that does not start is reported, until it starts after all', async () => {
     const { session, state, start, captures } = await openSession();
     session.shoot();

@@ -36,15 +36,16 @@ export function createPhotoKeeper(
 
     /** On a full disk it is the camera's own write that fails, and leaves part of a file. */
     async function clearFailedCapture() {
-        // Until they are saved, earlier photos lie among the leftovers.
-        await saves;
         // The next launch sweeps up whatever this cannot.
         await Promise.allSettled([checkFreeSpace(), removeLeftovers()]);
         reportLoss(store.getState().isStorageLow ? 'storageFull' : 'camera');
     }
 
     async function removeLeftovers() {
+        // Listed before `saves` is awaited: after a restart, a new capture may write in the meantime.
         const leftovers = (await files.listTemporaryFiles()).filter(camera.isCaptureFile);
+        // The list includes the files of pending saves, which must move them first.
+        await saves;
         await Promise.all(leftovers.map((uri) => files.remove(uri)));
     }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { I18nProvider } from '@/hooks/use-i18n';
 import { openSession, pass } from '@/lib/camera/__tests__/session-rig';
 import { ExposureSlider } from '@/lib/camera/components/exposure-slider';
@@ -47,4 +48,10 @@ test('a screen reader steps the exposure by half an EV', async () => {
     expect(await adjust('Brightness', 'increment', 1)).toBe('+0.5 EV');
     expect(lens.setBias).toHaveBeenLastCalledWith(0.5);
     expect(await adjust('Brightness', 'decrement', 9)).toBe('−2.0 EV');
+});
+
+test('the zoom control has the borderRadius that makes it a Gesture Handler target on Android', async () => {
+    await mountControls();
+    const { style } = screen.getByRole('adjustable', { name: 'Zoom' }).props;
+    expect(StyleSheet.flatten(style).borderRadius).toBeGreaterThan(0);
 });

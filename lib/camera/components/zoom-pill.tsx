@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/text';
 import { useI18n } from '@/hooks/use-i18n';
 import { useCameraSession, useCameraState } from '../hooks/use-camera-session';
@@ -20,6 +20,7 @@ export function ZoomPill() {
     return (
         <Pressable
             className="absolute bottom-1 min-h-16 min-w-16 items-center justify-center self-center active:opacity-70"
+            style={styles.touchTarget}
             onPress={() => setZoom(nextZoomStop(zoom))}
             {...adjustableProps({
                 label: t('camera.zoom'),
@@ -46,3 +47,9 @@ export function ZoomPill() {
         </Pressable>
     );
 }
+
+const styles = StyleSheet.create({
+    // On Android, Gesture Handler passes touches through a view that has no background drawable, so
+    // a tap on the margin would focus instead. Any `borderRadius` creates that drawable.
+    touchTarget: { borderRadius: 8 },
+});

@@ -214,7 +214,9 @@ test('zoom and exposure outlast a restart of the camera, and a flip resets them'
 }) => {
     const camera = cameraOn(page);
     await touch.tap(camera.zoom);
-    await touch.swipe(camera.preview, { dy: -240 });
+    const { x, y } = await centreOf(camera.preview);
+    // Not `swipe`: it ends in a fling, during which Chromium suppresses the next tap's click.
+    await touch.drag({ x, y }, { x, y: y - 240 });
     const chosen = { zoom: 2, grey: expect.closeTo(188, -1) };
     await expect.poll(() => readPreview(page)).toMatchObject(chosen);
 

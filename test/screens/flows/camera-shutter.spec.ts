@@ -67,9 +67,13 @@ test('twenty quick taps give twenty buzzes at once, and twenty photos in order',
     });
 
     const shutter = await centreOf(cameraOn(page).shutter);
+    // Pauses the timers, so that the blocked capture cannot time out on a slow machine.
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 60_000);
     for (let tap = 0; tap < 20; tap++) await touch.tap(shutter);
     await expect.poll(() => phone.evaluate(({ buzzes }) => buzzes)).toBe(20);
     await phone.evaluate(({ release }) => release());
+    await page.clock.resume();
 
     await expect.poll(() => app.entries()).toHaveLength(20);
     const photos = (await app.entries()).map(({ photo }) => photo).reverse();

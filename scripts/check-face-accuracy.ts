@@ -17,9 +17,9 @@ const SCORER_FILE = 'score.mjs';
 /** The figures of docs/face-suggestions.md, rounded down. */
 const CHECKS: AccuracyCheck[] = [
     { dataset: 'children', minPrecision: 0.99, minRecall: 0.72 },
-    { dataset: 'children', options: ['--taught', '2'], minPrecision: 0.95, minRecall: 0.72 },
-    { dataset: 'adults', minPrecision: 0.995, minRecall: 0.97 },
-    { dataset: 'groups', minPrecision: 0.97, minRecall: 0.87 },
+    { dataset: 'children', options: ['--taught', '2'], minPrecision: 0.955, minRecall: 0.795 },
+    { dataset: 'adults', minPrecision: 0.998, minRecall: 0.985 },
+    { dataset: 'groups', minPrecision: 0.985, minRecall: 0.895 },
     { dataset: 'frames', minPrecision: 1, minRecall: 1 },
     { dataset: 'frames', options: ['--people', 'adults'], minPrecision: 1, minRecall: 1 },
     // The scorer fails this dataset on any detection.

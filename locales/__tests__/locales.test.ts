@@ -28,6 +28,13 @@ test.each(['es', 'de', 'ja'])('%s has every English key and placeholder', (langu
     expect(translated.filter(([, message]) => !message.trim())).toEqual([]);
 });
 
+test.each(Object.keys(languages))('%s instructions quote control labels exactly', (language) => {
+    const t = createTranslator(language);
+    expect(t('library.empty.child.message')).toContain(t('library.all'));
+    expect(t('library.empty.child.message')).toContain(t('photoActions.tag'));
+    expect(t('children.noPhotos.message', { name: 'Mia' })).toContain(t('photoActions.tag'));
+});
+
 test.each([
     [['es-MX', 'en-US'], 'Cancelar'],
     [['fr-FR', 'de-CH'], 'Abbrechen'],

@@ -84,6 +84,17 @@ test('a full disk ends the export at once, and no half photo arrives', async () 
     expect(copiesIn(library.files)).toEqual([]);
 });
 
+test('exportedAt is saved when the temporary copy takes all the free space', async () => {
+    const library = await libraryWithPhotos(1);
+    const { files } = library;
+    const photoBytes = new Uint8Array(100_000);
+    files.put(library.uris[0], photoBytes);
+    files.capacityBytes = files.usedBytes() + photoBytes.length;
+
+    expect(await exportAll(withPhoneLibrary(library))).toEqual({ exported: 1, total: 1 });
+    expect(marksOf(library, library.ids)).toEqual([true]);
+});
+
 test('it stops when a mark cannot be saved, and still counts the photo that arrived', async () => {
     const library = await libraryWithPhotos(3);
     library.files.intercept = ({ method }) => (method === 'write' ? 'fail' : undefined);

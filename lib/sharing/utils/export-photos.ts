@@ -50,6 +50,8 @@ export async function exportPhotos(
             await files.copy(catalog.resolve(photo.fileUri), uri);
             await photoLibrary.add(uri);
             result.exported += 1;
+            // On a nearly full disk, the record write needs the space that the copy occupies.
+            await succeeds(files.remove(uri));
             await catalog.update([photo.id], markExported);
         } catch (error) {
             result.problem = (await toSaveError(files, error)).reason;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { showFailure, showSuccess } from '@/components/toasts';
 import { useI18n } from '@/hooks/use-i18n';
 import { useTrack } from '@/lib/analytics/hooks/use-track';
@@ -16,6 +17,8 @@ export function useExport(): (request: ExportRequest) => Promise<boolean> {
     const track = useTrack();
     const services = useSharingServices();
     const { catalog, photoLibrary } = services;
+    // The photos that an incomplete export delivered. A retry skips them to avoid duplicates.
+    const [deliveredIds] = useState(() => new Set<string>());
 
     async function start(request: ExportRequest) {
         if (useExportStatus.getState().phase !== 'idle') return false;
@@ -29,13 +32,20 @@ export function useExport(): (request: ExportRequest) => Promise<boolean> {
             if (access === 'failed') showFailure(t('sharing.export.problem.failed'));
             return false;
         }
-        const result = await runWithProgress(
+        const photos =
             typeof request === 'string'
                 ? await listWholeLibrary(catalog, request)
-                : inShootingOrder(catalog, request)
-        );
-        report(result);
-        return result.exported === result.total;
+                : inShootingOrder(catalog, request);
+        const pendingPhotos = photos.filter(({ id }) => !deliveredIds.has(id));
+        const skippedCount = photos.length - pendingPhotos.length;
+
+        const { exported, problem } = await runWithProgress(pendingPhotos);
+        if (exported > 0) track({ name: 'photos_exported', count: exported });
+        report({ exported: skippedCount + exported, total: photos.length, problem });
+
+        const isComplete = exported === pendingPhotos.length;
+        if (isComplete) deliveredIds.clear();
+        return isComplete;
     }
 
     function runWithProgress(photos: Photo[]) {
@@ -47,11 +57,11 @@ export function useExport(): (request: ExportRequest) => Promise<boolean> {
                     phase: 'running',
                     progress: { position, total: photos.length, stop: () => stopper.abort() },
                 }),
+            onExported: (photoId) => deliveredIds.add(photoId),
         });
     }
 
     function report({ exported, total, problem }: ExportResult) {
-        if (exported > 0) track({ name: 'photos_exported', count: exported });
         if (problem) {
             setExportStatus({ phase: 'incomplete', result: { exported, total, problem } });
             return;

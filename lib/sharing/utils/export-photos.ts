@@ -22,6 +22,8 @@ interface Controls {
     signal?: AbortSignal;
     /** Called as each photo starts, counting from 1. */
     onProgress?(position: number): void;
+    /** Called once the photo is in the phone's library and its `exportedAt` is saved. */
+    onExported?(photoId: string): void;
 }
 
 /**
@@ -31,7 +33,7 @@ interface Controls {
 export async function exportPhotos(
     source: PhotoSource & { photoLibrary: PhotoLibrary },
     photos: readonly Photo[],
-    { signal, onProgress }: Controls = {}
+    { signal, onProgress, onExported }: Controls = {}
 ): Promise<ExportResult> {
     const { catalog, files, photoLibrary } = source;
     const nameOf = createFileNamer();
@@ -53,6 +55,7 @@ export async function exportPhotos(
             // On a nearly full disk, the record write needs the space that the copy occupies.
             await succeeds(files.remove(uri));
             await catalog.update([photo.id], markExported);
+            onExported?.(photo.id);
         } catch (error) {
             result.problem = (await toSaveError(files, error)).reason;
             if (result.problem === 'storageFull') break;

@@ -49,6 +49,30 @@ test('a partial failure reports "Exported 2 of 3" and keeps the selection', asyn
     await expectSelected(page, 3);
 });
 
+test('retrying a partly exported selection creates no duplicates', async ({ page, app, touch }) => {
+    const { photoIds } = await app.open({
+        photos: [{ faces: ['Mia'] }, { faces: ['Leo'] }, { faces: ['Omar'] }],
+    });
+    await page.evaluate(() => {
+        const { photoLibrary } = window.cubbyroll.services;
+        const { add } = photoLibrary;
+        let callCount = 0;
+        photoLibrary.add = (uri) =>
+            ++callCount === 3 ? Promise.reject(new Error('photoLibrary.add failed')) : add(uri);
+    });
+    await app.goTo('Library');
+    await selectPhotos(page, touch, photoIds);
+    await actOnSelection(page, 'Export');
+    const report = page.getByRole('alertdialog', { name: 'Exported 2 of 3' });
+    await report.getByRole('button', { name: 'Close' }).tap();
+
+    await touch.hold();
+    await actOnSelection(page, 'Export');
+
+    await expect(page.getByText('Exported 3 photos')).toBeVisible();
+    expect(await arrivedHashes(page)).toEqual(await hashesOfOriginals(page, photoIds));
+});
+
 test('Export all twice: each photo arrives once, with its original bytes, unless she insists', async ({
     page,
     app,

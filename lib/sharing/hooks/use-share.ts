@@ -21,7 +21,8 @@ export function useShare(): (photoIds: readonly string[]) => Promise<boolean> {
         const [first, ...others] = uris;
         if (first === undefined) return false;
         try {
-            const isShared = await services.shareSheet.open([first, ...others]);
+            const title = t('photoActions.share');
+            const isShared = await services.shareSheet.open([first, ...others], title);
             if (isShared) track({ name: 'photos_shared', count: uris.length });
             return isShared;
         } catch {

@@ -2,9 +2,10 @@ export interface ShareSheet {
     /**
      * Offers JPEGs from the cache folder under their file names, and gives false if the phone
      * reports a cancellation. The receiver may go on reading them afterwards. On Android it never
-     * settles when the receiver answers with a result code of its own.
+     * settles when the receiver answers with a result code of its own. `title` is the localized
+     * heading of Android's chooser.
      */
-    open(uris: [string, ...string[]]): Promise<boolean>;
+    open(uris: [string, ...string[]], title: string): Promise<boolean>;
 }
 
 /** The phone's own photo library. The app may add to it, and never reads it. */

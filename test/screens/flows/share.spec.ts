@@ -60,6 +60,24 @@ test('12 photos from one minute are shared in one sheet with distinct names and 
     expect(new Set(hashes).size).toBe(12);
 });
 
+test.describe('with device locale de-DE', () => {
+    test.use({ locale: 'de-DE' });
+
+    test('the share sheet receives a German title', async ({ page, app }) => {
+        const { photoIds } = await app.open({ photos: 1 });
+        await page.evaluate(() => {
+            window.cubbyroll.services.shareSheet.open = async (_uris, title) => {
+                window.shareSheetTitle = title;
+                return true;
+            };
+        });
+        await app.goTo('Viewer', { photoId: photoIds[0], filter: 'all' });
+        await getButton(page, 'Teilen').tap();
+
+        await expect.poll(() => page.evaluate(() => window.shareSheetTitle)).toBe('Teilen');
+    });
+});
+
 test('unexpired copies survive a restart', async ({ page, app, touch }) => {
     const { photoIds } = await app.open({ photos: 2 });
     await sharePhotos({ page, app, touch }, photoIds);

@@ -70,7 +70,8 @@ test('retrying a partly exported selection creates no duplicates', async ({ page
     await actOnSelection(page, 'Export');
 
     await expect(page.getByText('Exported 3 photos')).toBeVisible();
-    expect(await arrivedHashes(page)).toEqual(await hashesOfOriginals(page, photoIds));
+    const oldestFirstIds = photoIds.toReversed();
+    expect(await arrivedHashes(page)).toEqual(await hashesOfOriginals(page, oldestFirstIds));
 });
 
 test('Export all twice: each photo arrives once, with its original bytes, unless she insists', async ({

@@ -17,10 +17,14 @@ export function StorageSection() {
     const isLoading = useCatalogValue((catalog) => catalog.status() === 'loading');
     const count = useCatalogValue((catalog) => catalog.count('all'));
     const unexportedCount = useCatalogValue((catalog) => catalog.count('unexported'));
+    const hasUnreadableDays = useCatalogValue((catalog) => catalog.unreadableDayCount() > 0);
     const megabytes = useCatalogValue((catalog) => toMegabytes(catalog.totalBytes()));
     const [isOfferingAgain, setIsOfferingAgain] = useState(false);
     // One for both buttons: on a small phone "Export again" appears right under her finger.
     const { run } = useSingleRun();
+
+    // The counts exclude unreadable days, so "Export again" could not claim a complete backup.
+    const exportableCount = hasUnreadableDays ? unexportedCount : count;
 
     async function exportAll() {
         if (unexportedCount > 0) await exportPhotos('unexported');
@@ -34,6 +38,7 @@ export function StorageSection() {
 
     function describeBackup() {
         if (isLoading) return t('common.loading');
+        if (hasUnreadableDays) return t('common.unreadable.someDays');
         if (count === 0) return t('settings.backup.empty');
         if (unexportedCount === 0) return t('settings.backup.complete');
         return t('settings.backup.waiting', { count: unexportedCount });
@@ -63,7 +68,7 @@ export function StorageSection() {
             <Button
                 size="wide"
                 label={t('settings.backup.exportAll')}
-                disabled={isLoading || count === 0}
+                disabled={isLoading || exportableCount === 0}
                 onPress={() => run(exportAll)}
             />
             {isOfferingAgain && (

@@ -48,6 +48,27 @@ test('an empty library has nothing to export', async ({ page, app }) => {
     await expect(page.getByRole('button', { name: 'Export all' })).toBeDisabled();
 });
 
+test('an unreadable day is not reported as exported', async ({ page, app }) => {
+    await app.open({ photos: [{ takenAt: '2024-09-12T12:00:00+00:00' }, { exported: true }] });
+    await app.close();
+    await page.evaluate(() => {
+        const { files } = window.cubbyroll.services;
+        for (const method of ['readText', 'readBytes']) {
+            const readFile = files[method];
+            files[method] = async (uri, ...options) => {
+                if (uri.includes('2024-09-12')) throw new Error(`${method} failed`);
+                return readFile(uri, ...options);
+            };
+        }
+    });
+    await app.launch();
+    await app.goTo('Settings');
+
+    await expect(page.getByText('Some days’ photos can’t be shown')).toBeVisible();
+    await expect(page.getByText('Every photo has been exported')).toBeHidden();
+    await expect(page.getByRole('button', { name: 'Export all' })).toBeDisabled();
+});
+
 test('turning analytics off empties the queue, and it stays off after a restart', async ({
     page,
     app,

@@ -14,11 +14,10 @@ import { BrowserPager } from './stand-ins/pager';
 import { NotchedSafeArea } from './stand-ins/safe-area';
 import { ScreenFrame, screenOptions } from './stand-ins/screen-frame';
 import { openStandInSettings } from './stand-ins/system-settings';
-import { readUprightImage } from './stand-ins/upright-image';
 
 logOnlyLiteRtErrors();
 
-const images = createBrowserImageOperations({ ...browserFiles, readBytes: readUprightImage });
+const images = createBrowserImageOperations(browserFiles);
 
 openPage({
     camera: standInCamera,

@@ -50,7 +50,14 @@ export function createBrowserImageOperations(files: Files): ImageOperations {
     return createImageOperations({
         async decode(uri) {
             const bytes = new Uint8Array(await files.readBytes(uri));
-            return toBitmap(await createImageBitmap(new Blob([bytes])));
+            const decoded = await createImageBitmap(new Blob([bytes]));
+            try {
+                // Chromium crops the wrong region from a bitmap that carries an EXIF orientation.
+                // Drawing it applies the orientation to the pixels.
+                return toBitmap(await createImageBitmap(draw(decoded).canvas));
+            } finally {
+                decoded.close();
+            }
         },
         discard: (uri) => files.remove(uri),
     });

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { PAUSE_AFTER_CAPTURE_MS } from '@/lib/faces/analysis-queue';
 import { setVisibility } from '../common/camera';
 import { expect, test } from '../common/fixtures';
@@ -111,3 +112,43 @@ test('an unreadable photo fails, and is retried at the next launch', async ({ ap
             ]);
     }
 });
+
+test('a crop uses upright coordinates in all 8 EXIF orientations', async ({ app, page }) => {
+    const region = { x: 20, y: 60, width: 16, height: 16 };
+    await app.open();
+    for (let orientation = 1; orientation <= 8; orientation++) {
+        const jpeg = await createGradientJpeg(orientation);
+        const expected = await sharp(await sharp(jpeg).autoOrient().png().toBuffer())
+            .extract({ left: region.x, top: region.y, width: region.width, height: region.height })
+            .resize(1, 1)
+            .raw()
+            .toBuffer();
+        const actual = await page.evaluate(readMeanColor, { bytes: [...jpeg], region });
+        const distance = Math.hypot(actual[0] - expected[0], actual[1] - expected[1]);
+        expect(distance, `orientation ${orientation}`).toBeLessThan(5);
+    }
+});
+
+/** Before `orientation` is applied, each pixel's red is its x and its green is its y. */
+function createGradientJpeg(orientation: number) {
+    const raw = { width: 240, height: 160, channels: 3 };
+    const pixels = Array.from({ length: raw.width * raw.height }, (_, index) => [
+        index % raw.width,
+        Math.floor(index / raw.width),
+        0,
+    ]);
+    return sharp(Buffer.from(pixels.flat()), { raw })
+        .withMetadata({ orientation })
+        .jpeg()
+        .toBuffer();
+}
+
+/** Runs in the page, where the thumbnailer is also the face engine's `ImageOperations`. */
+async function readMeanColor({ bytes, region }) {
+    const { files, services } = window.cubbyroll;
+    const uri = `${files.cacheFolder}gradient.jpg`;
+    await files.write(uri, Uint8Array.from(bytes));
+    const photo = await services.thumbnailer.open(uri);
+    const crop = await photo.cut(region, { width: 1, height: 1 });
+    return [...(await crop.readPixels()).bytes];
+}

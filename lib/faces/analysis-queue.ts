@@ -4,11 +4,18 @@ import type { Photo } from '@/lib/catalog/records';
 import { SaveError } from '@/lib/catalog/save-error';
 import type { FaceEngine } from '@/lib/faces/face-engine';
 import { createBackgroundJob } from '@/utils/background-job';
+import { createSerialQueue, type SerialQueue } from '@/utils/serial-queue';
 
 /** The first, and one retry at the next launch. */
 const MAX_ATTEMPTS = 2;
 /** No analysis starts this soon after a capture, so that a burst has the phone to itself. */
 export const PAUSE_AFTER_CAPTURE_MS = 1200;
+
+/**
+ * Android can remount the app in the same JavaScript runtime while the previous queue is still
+ * analysing. Both queues then share one engine, whose models must not run concurrently.
+ */
+const locksByEngine = new WeakMap<FaceEngine, SerialQueue>();
 
 interface QueueStatus {
     /** Why the waiting photos are not being analysed. */
@@ -41,7 +48,10 @@ export function createAnalysisQueue({ catalog, engine }: QueueOptions): Analysis
     let areRetriesQueued = false;
     let areModelsLoaded = false;
 
-    const job = createBackgroundJob(step);
+    const engineLock = locksByEngine.get(engine) ?? createSerialQueue();
+    locksByEngine.set(engine, engineLock);
+    // The lock covers the whole step, so that two queues never select the same photo.
+    const job = createBackgroundJob(() => engineLock.run(step));
     const unsubscribe = catalog.subscribe(noteChanges);
 
     function noteChanges(changes: readonly EntryChange[]) {

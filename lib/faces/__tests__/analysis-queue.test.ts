@@ -1,6 +1,6 @@
 import { type Classroom, closeClassrooms, openClassroom } from '@/test/fakes/classroom';
 import { settle } from '@/test/fakes/test-catalog';
-import { PAUSE_AFTER_CAPTURE_MS } from '../analysis-queue';
+import { createAnalysisQueue, PAUSE_AFTER_CAPTURE_MS } from '../analysis-queue';
 
 const FACE = { look: [1] };
 
@@ -145,4 +145,23 @@ test('a disk too full for the results stops the queue and uses up no attempt', a
     room.files.capacityBytes = 1e9;
     await room.queue.flush();
     expect(photoIds.map(stateOf)).toEqual(['done after 1', 'done after 1']);
+});
+
+test('the queue of a remounted app waits for the analysis that the previous queue started', async () => {
+    const photoIds = [await room.shoot([FACE]), await room.shoot([FACE])];
+    const nextQueue = createAnalysisQueue({ catalog: room.catalog, engine: room.engine });
+    const statesDuringAnalysis = [];
+    duringAnalysis(async () => {
+        room.queue.pause();
+        nextQueue.resume();
+        await settle();
+        statesDuringAnalysis.push(photoIds.map(stateOf));
+    });
+    await room.queue.flush();
+    await nextQueue.flush();
+    nextQueue.stop();
+    expect(statesDuringAnalysis).toEqual([
+        ['pending after 0', 'pending after 1'],
+        ['pending after 1', 'done after 1'],
+    ]);
 });

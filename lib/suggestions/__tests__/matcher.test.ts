@@ -137,6 +137,16 @@ test.each([
     expect(room.catalog.entry(photoId).suggestions).toEqual([]);
 });
 
+test('scores are discarded if a reference changes before they are written', async () => {
+    const mia = await room.teach('Mia', MIA);
+    await room.shoot([MIA], 1);
+    const before = await suggested();
+    const referenceId = room.catalog.newest(`reference:${mia}`).photo.id;
+    await room.untag([referenceId], mia);
+    beforeNextWrite(() => room.tag([referenceId], mia));
+    expect(await suggested()).toEqual([before[0]]);
+});
+
 test('faces from different engine versions are never compared', async () => {
     await room.teach('Mia', MIA);
     await room.shoot([LEO]);
@@ -158,6 +168,30 @@ test('a restart in the middle of a pass loses nothing', async () => {
     room = await room.restart();
     expect(room.pending()).toHaveLength(2);
     expect(await suggested()).toHaveLength(6);
+});
+
+describe('an unreadable embeddings file', () => {
+    function failReadsOf(photoId) {
+        const { readEmbeddings } = room.catalog;
+        room.catalog.readEmbeddings = (photoIds) =>
+            photoIds.includes(photoId)
+                ? Promise.reject(new Error('EIO'))
+                : readEmbeddings(photoIds);
+    }
+
+    test('blocks no other photo of its day or of older days', async () => {
+        await room.teach('Mia', MIA);
+        await shootOnEachOfDays(3, MIA);
+        failReadsOf(await room.shoot([MIA], 3));
+        expect(await suggested()).toHaveLength(3);
+    });
+
+    test('excludes no other reference of its day', async () => {
+        const mia = await room.teach('Mia', MIA, 4);
+        failReadsOf(room.catalog.newest(`child:${mia}`).photo.id);
+        await room.shoot([MIA], 1);
+        expect(await suggested()).toHaveLength(1);
+    });
 });
 
 describe('what it costs', () => {

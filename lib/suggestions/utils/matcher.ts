@@ -99,13 +99,9 @@ export function startMatcher({ catalog, engineVersion }: MatcherOptions): Matche
         // Cleared first, so that a change during the read marks the day again.
         staleReferenceDays.delete(day);
         const references = photoIds.flatMap((id) => usableReferences(catalog.entry(id)));
-        // A day that stays unreadable is done without: waiting for it would end all suggestions.
-        const read = () => catalog.readEmbeddings(photoIds);
-        const embeddings = await read()
-            .catch(read)
-            .catch(() => undefined);
+        const embeddings = await readAvailableEmbeddings(photoIds);
         const readable = references.flatMap(({ childId, face }) => {
-            const embedding = embeddings?.get(face.id);
+            const embedding = embeddings.get(face.id);
             return embedding ? [{ childId, embedding }] : [];
         });
         table.setDay(day, readable);
@@ -147,7 +143,7 @@ export function startMatcher({ catalog, engineVersion }: MatcherOptions): Matche
         const centroids = table.centroids();
         if (faces.length === 0 || !centroids.some(canBeSuggested)) return matches;
         const photoIds = new Set(faces.map(({ photoId }) => photoId));
-        const embeddings = await catalog.readEmbeddings([...photoIds]);
+        const embeddings = await readAvailableEmbeddings([...photoIds]);
         for (const face of faces) {
             const embedding = embeddings.get(face.id);
             const match = embedding && matchFace(embedding, centroids);
@@ -155,6 +151,22 @@ export function startMatcher({ catalog, engineVersion }: MatcherOptions): Matche
             await yieldToTaps();
         }
         return matches;
+    }
+
+    /** Retries a failed read per photo and omits those that fail again, so they block no other. */
+    async function readAvailableEmbeddings(photoIds: string[]): Promise<Map<string, Float32Array>> {
+        try {
+            return await catalog.readEmbeddings(photoIds);
+        } catch {
+            const results = await Promise.allSettled(
+                photoIds.map((id) => catalog.readEmbeddings([id]))
+            );
+            return new Map(
+                results.flatMap((result) =>
+                    result.status === 'fulfilled' ? [...result.value] : []
+                )
+            );
+        }
     }
 
     function isUsable(face: Face): boolean {

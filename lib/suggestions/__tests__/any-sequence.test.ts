@@ -53,11 +53,16 @@ const ACTIONS = {
         if (accepted) rejectedPairs.add(pairOf(accepted));
         await room.untag([tag.photoId], tag.childId);
     },
-    async name({ photoId, childId, faceId, numbers }) {
+    async name({ entry, photoId, childId, faceId, numbers }) {
         const name = numbers[2] % 5 === 0 ? null : childId;
         const names = new Map([[faceId, name]]);
-        await room.catalog.update([photoId], (entry) =>
-            nameFaces(entry, names, stampFrom(room.catalog))
+        for (const accepted of entry.suggestions.filter(({ state }) => state === 'accepted')) {
+            const isFaceRenamed = accepted.faceId === faceId && accepted.childId !== name;
+            const isNameMoved = accepted.faceId !== faceId && accepted.childId === name;
+            if (isFaceRenamed || isNameMoved) rejectedPairs.add(pairOf(accepted));
+        }
+        await room.catalog.update([photoId], (current) =>
+            nameFaces(current, names, stampFrom(room.catalog))
         );
         return faceId && name ? [{ photoId, childId }] : [];
     },
@@ -213,6 +218,9 @@ function brokenRules(action, before, { photo, tags, faces, suggestions }) {
     const rules = {
         'no tagged photo gains a suggestion': action === 'undo' || !tags.length || !gained.length,
         'no rejected pair returns': !pending.some((each) => rejectedPairs.has(pairOf(each))),
+        'exactly her own rejections are permanent': suggestions.every(
+            (each) => (each.rejectedBy === 'teacher') === rejectedPairs.has(pairOf(each))
+        ),
         'records point at their photo': [...tags, ...faces, ...suggestions].every(
             ({ photoId }) => photoId === photo.id
         ),

@@ -9,7 +9,7 @@ import {
 import type { Stamp } from '@/lib/catalog/rules/stamp';
 
 export const PENDING = { state: 'pending', rejectedBy: null } as const;
-export const ACCEPTED = { state: 'accepted', rejectedBy: null } as const;
+const ACCEPTED = { state: 'accepted', rejectedBy: null } as const;
 export const REJECTED_BY_TEACHER = { state: 'rejected', rejectedBy: 'teacher' } as const;
 export const REJECTED_BY_TAGGING = { state: 'rejected', rejectedBy: 'tagging' } as const;
 

@@ -1,3 +1,4 @@
+import { SaveError } from '@/lib/catalog/save-error';
 import { closeClassrooms, openClassroom } from '@/test/fakes/classroom';
 import { createReviewList, FIRST_CARDS } from '../stores/review-list';
 import { stateOf } from '../utils/card';
@@ -84,6 +85,28 @@ test('Accept all reaches past the fold, and its Undo brings nothing back as new'
     await screen.finishBackgroundWork();
     expect(screen.entries()).toEqual(before);
     expect(screen.arrivalCount()).toBe(0);
+});
+
+test('suggestions that return after their fold was removed count as arrivals', async () => {
+    const screen = await openList(FIRST_CARDS + 3);
+    const { undo } = await screen.acceptAll();
+    screen.list.unfold(screen.mia);
+    await undo();
+    expect(screen.group().isFolded).toBe(false);
+    expect(screen.arrivalCount()).toBe(3);
+    expect(screen.list.pendingFor(screen.mia)).toHaveLength(FIRST_CARDS);
+});
+
+test('an Accept all that fails partway can be undone for the days that were saved', async () => {
+    const screen = await openList(5);
+    const before = screen.entries();
+    screen.files.intercept = () => (screen.pending().length === 3 ? 'fail' : undefined);
+    const { count, error, undo } = await screen.acceptAll();
+    expect({ count, error }).toEqual({ count: 2, error: expect.any(SaveError) });
+
+    screen.files.intercept = () => undefined;
+    await undo();
+    expect(screen.entries()).toEqual(before);
 });
 
 test('Undo brings back no deleted photo or child', async () => {

@@ -1,5 +1,5 @@
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -51,7 +51,7 @@ export function CardList({ groups, arrivalCounts, actions }: Props) {
             )}
             ItemSeparatorComponent={CardDivider}
             ListEmptyComponent={NoSuggestions}
-            ListFooterComponent={WhatToDoNext}
+            ListFooterComponent={groups.length > 0 ? NonShrinkingFooter : WhatToDoNext}
             stickySectionHeadersEnabled
             windowSize={5}
             contentContainerStyle={styles.content}
@@ -71,6 +71,22 @@ function NoSuggestions() {
             icon={ScanFace}
             message={t(isLoading ? 'common.loading' : 'suggestions.empty')}
         />
+    );
+}
+
+/** With the list scrolled to its end, a shrinking footer would shift every card down. */
+function NonShrinkingFooter() {
+    const [minHeight, setMinHeight] = useState(0);
+    return (
+        <View style={{ minHeight }}>
+            <View
+                onLayout={({ nativeEvent: { layout } }) =>
+                    setMinHeight((previous) => Math.max(previous, layout.height))
+                }
+            >
+                <WhatToDoNext />
+            </View>
+        </View>
     );
 }
 

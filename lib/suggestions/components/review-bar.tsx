@@ -12,6 +12,8 @@ import { useColors } from '@/theme/use-colors';
 
 interface Props {
     undoOffer: UndoOffer | undefined;
+    /** Disables Undo: until a decision is saved, `undoOffer` still refers to the previous one. */
+    isSaving: boolean;
     hasCards: boolean;
 }
 
@@ -19,7 +21,7 @@ interface Props {
  * Undo, or else how the work stands. It has a place of its own below the cards: floating over
  * them, an Undo that had just expired would hand her tap to the Accept beneath it.
  */
-export function ReviewBar({ undoOffer, hasCards }: Props) {
+export function ReviewBar({ undoOffer, isSaving, hasCards }: Props) {
     const { t } = useI18n();
     const { muted } = useColors();
     const { bottom } = useSafeAreaInsets();
@@ -30,7 +32,16 @@ export function ReviewBar({ undoOffer, hasCards }: Props) {
 
     if (undoOffer) {
         return (
-            <Bar end={<Button fill="grey" label={t('common.undo')} onPress={undoOffer.undo} />}>
+            <Bar
+                end={
+                    <Button
+                        fill="grey"
+                        label={t('common.undo')}
+                        disabled={isSaving}
+                        onPress={undoOffer.undo}
+                    />
+                }
+            >
                 <Text variant="subhead" numberOfLines={2} className="font-medium">
                     {undoOffer.message}
                 </Text>

@@ -6,7 +6,7 @@ import { useSaveAttempt } from '@/hooks/use-save-attempt';
 import { useTrack } from '@/lib/analytics/hooks/use-track';
 import type { Child, Suggestion } from '@/lib/catalog/records';
 import { useExpiringState } from '@/lib/suggestions/hooks/use-expiring-state';
-import { saveDecision, type Verdict } from '@/lib/suggestions/utils/decisions';
+import { type Decision, saveDecision, type Verdict } from '@/lib/suggestions/utils/decisions';
 
 const UNDO_MS = 8000;
 
@@ -34,10 +34,16 @@ export function useDecisions() {
             }
 
             async function decideAndOfferUndo() {
-                const { count, undo } = await saveDecision(catalog, verdict, suggestions);
+                const decision = await saveDecision(catalog, verdict, suggestions);
                 // The second tap of a double tap decides nothing, and leaves the first one's offer.
-                if (count === 0) return;
-                track({ name: `suggestion_${verdict}`, count });
+                if (decision.count > 0) {
+                    track({ name: `suggestion_${verdict}`, count: decision.count });
+                    offerUndo(decision);
+                }
+                if (decision.error) throw decision.error;
+            }
+
+            function offerUndo({ count, undo }: Decision) {
                 const offer: UndoOffer = {
                     message: t(`suggestions.done.${verdict}`, { count, name: child.name }),
                     undo() {
@@ -56,5 +62,5 @@ export function useDecisions() {
         [catalog, attemptSave, track, t, setUndoOffer]
     );
 
-    return { decide, undoOffer, isDeciding: savesUnderWay > 0 || undoOffer !== undefined };
+    return { decide, undoOffer, isSaving: savesUnderWay > 0 };
 }

@@ -28,7 +28,7 @@ export function useReview() {
     const pendingCount = useCatalogValue((reader) => reader.pendingSuggestionCount());
     const [list] = useState(() => createReviewList(catalog));
     const { groups, arrivalCounts } = useStore(list.store);
-    const { decide, undoOffer, isDeciding } = useDecisions();
+    const { decide, undoOffer, isSaving } = useDecisions();
     const [isSettling = false, setIsSettling] = useExpiringState<true>(SETTLING_MS);
     const [openCard, setOpenCard] = useState<Card>();
 
@@ -63,6 +63,7 @@ export function useReview() {
         [catalog, list, decide, setIsSettling]
     );
 
+    const isDeciding = isSaving || undoOffer !== undefined;
     // The list changes unasked only when it holds nothing that she could be reaching for.
     const isOutdated =
         groups.length === 0 ? pendingCount > 0 : pendingCount === 0 && !isDeciding && !openCard;
@@ -70,5 +71,5 @@ export function useReview() {
         if (isOutdated) actions.relist();
     }, [isOutdated, actions]);
 
-    return { groups, arrivalCounts, undoOffer, isSettling, openCard, actions };
+    return { groups, arrivalCounts, undoOffer, isSaving, isSettling, openCard, actions };
 }

@@ -12,7 +12,8 @@ import { useReview } from '@/lib/suggestions/hooks/use-review';
 
 export function SuggestionsScreen() {
     const { t } = useI18n();
-    const { groups, arrivalCounts, undoOffer, isSettling, openCard, actions } = useReview();
+    const { groups, arrivalCounts, undoOffer, isSaving, isSettling, openCard, actions } =
+        useReview();
     // As the list's key, it starts each listing that she asks for at the top.
     const [listing, setListing] = useState(0);
     const arrivalCount = [...arrivalCounts.values()].reduce((sum, count) => sum + count, 0);
@@ -41,7 +42,7 @@ export function SuggestionsScreen() {
                     arrivalCounts={arrivalCounts}
                     actions={actions}
                 />
-                <ReviewBar undoOffer={undoOffer} hasCards={groups.length > 0} />
+                <ReviewBar undoOffer={undoOffer} isSaving={isSaving} hasCards={groups.length > 0} />
                 {isSettling && <View collapsable={false} className="absolute inset-0" />}
             </View>
             {openCard && <SuggestionPhoto card={openCard} actions={actions} />}

@@ -28,13 +28,15 @@ interface ReviewListState {
  */
 export function createReviewList(catalog: CatalogReader) {
     const arrivedPairs = new Set<string>();
-    /** Those with a card, and folded ones that have closed: brought back, they are not new. */
-    const listedPairs = new Set<string>();
+    const pairsWithCard = new Set<string>();
+    /** Part of the listing, with a card or folded, and since decided or withdrawn. */
+    const closedPairs = new Set<string>();
     const store = createStore<ReviewListState>(list);
 
     function list(): ReviewListState {
         arrivedPairs.clear();
-        listedPairs.clear();
+        pairsWithCard.clear();
+        closedPairs.clear();
         const groups = catalog
             .children()
             .map((child) => withMoreCards({ child, cards: [], isFolded: true }, FIRST_CARDS))
@@ -50,9 +52,18 @@ export function createReviewList(catalog: CatalogReader) {
             const face = entry.faces.find(({ id }) => id === faceId && !shownFaceIds.has(id));
             return face && { child, face, photo: entry.photo };
         });
-        for (const { face } of more)
-            listedPairs.add(pairOf({ faceId: face.id, childId: child.id }));
-        return { child, cards: [...cards, ...more.slice(0, count)], isFolded: more.length > count };
+        const newCards = more.slice(0, count);
+        for (const { face } of newCards)
+            pairsWithCard.add(pairOf({ faceId: face.id, childId: child.id }));
+        return { child, cards: [...cards, ...newCards], isFolded: more.length > count };
+    }
+
+    /** Whether a reopened suggestion has a card, or is still reachable through "Show more". */
+    function isInListing(suggestion: Suggestion): boolean {
+        const pair = pairOf(suggestion);
+        if (pairsWithCard.has(pair)) return true;
+        const group = store.getState().groups.find(({ child }) => child.id === suggestion.childId);
+        return closedPairs.has(pair) && group?.isFolded === true;
     }
 
     function listedSuggestion(entry: PhotoEntry, childId: string): Suggestion | undefined {
@@ -70,10 +81,10 @@ export function createReviewList(catalog: CatalogReader) {
         for (const { before, after } of changes) {
             for (const closed of pendingOnlyIn(before, after)) {
                 if (arrivedPairs.delete(pairOf(closed))) count(closed, -1);
-                else listedPairs.add(pairOf(closed));
+                else closedPairs.add(pairOf(closed));
             }
             for (const opened of pendingOnlyIn(after, before)) {
-                if (listedPairs.has(pairOf(opened))) continue;
+                if (isInListing(opened)) continue;
                 arrivedPairs.add(pairOf(opened));
                 count(opened, 1);
             }

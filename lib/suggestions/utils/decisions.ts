@@ -2,6 +2,7 @@ import type { Catalog } from '@/lib/catalog/catalog';
 import type { PhotoEntry, Suggestion } from '@/lib/catalog/records';
 import {
     acceptSuggestion,
+    findSuggestion,
     rejectSuggestion,
     undoAccept,
     undoReject,
@@ -16,8 +17,10 @@ const RULES = {
 export type Verdict = keyof typeof RULES;
 
 export interface Decision {
-    /** How many were still pending when the write's turn came. */
+    /** How many were still pending when the write's turn came, and were saved. */
     count: number;
+    /** Set if the write failed. Days saved before the failure are in `count` and can be undone. */
+    error?: unknown;
     undo(): Promise<void>;
 }
 
@@ -38,10 +41,28 @@ export async function saveDecision(
         });
     }
 
-    const changes = await update([...idByPhoto.keys()], (entry, id) => apply(entry, id, stamp));
-    const decidedPhotoIds = changes.map(({ after }) => after.photo.id);
+    const attemptedIds = new Set<string>();
+    let error: unknown;
+    try {
+        await update([...idByPhoto.keys()], (entry, id) => {
+            const decided = apply(entry, id, stamp);
+            if (decided !== entry) attemptedIds.add(id);
+            return decided;
+        });
+    } catch (writeError) {
+        error = writeError;
+    }
+
+    function isSaved({ id, photoId }: Suggestion): boolean {
+        const entry = catalog.entry(photoId);
+        if (!entry || !attemptedIds.has(id)) return false;
+        return findSuggestion(entry, id)?.state === verdict;
+    }
+
+    const decidedPhotoIds = suggestions.filter(isSaved).map(({ photoId }) => photoId);
     return {
         count: decidedPhotoIds.length,
+        error,
         async undo() {
             await update(decidedPhotoIds, revert);
         },

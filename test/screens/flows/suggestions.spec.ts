@@ -120,6 +120,43 @@ test('suggestions that come and go in the background move no card', async ({ app
     await expect(button(suggestionCards(page, 'Mia'), 'Accept')).toBeEnabled();
 });
 
+test('an Accept that removes the last row moves no card', async ({ app, page, touch }) => {
+    await openWith(app, [...photosOf('Mia', 6), { faces: ['Mia', 'Leo'] }]);
+    await button(suggestionCards(page, 'Leo'), 'Accept').tap();
+    const lastRow = page.getByRole('button', { name: '1 photo has more faces than tags' });
+    const lastCard = suggestionCards(page, 'Mia').nth(6);
+    await lastCard.waitFor();
+    await lastRow.scrollIntoViewIfNeeded();
+    const position = await centreOf(lastCard);
+
+    await touch.tap(await centreOf(button(lastCard, 'Accept')));
+    await expect(lastRow).toBeHidden();
+    expect(await centreOf(lastCard)).toEqual(position);
+});
+
+test('Undo cannot revert the previous decision while the next is being saved', async ({
+    app,
+    page,
+}) => {
+    await openWith(app, [...photosOf('Mia', 2), ...photosOf('Leo', 1)]);
+    await button(suggestionCards(page, 'Leo'), 'Reject').tap();
+    await expect(button(page, 'Undo')).toBeEnabled();
+    const blockedWrites = await page.evaluateHandle(() => {
+        const { catalog } = window.cubbyroll;
+        const { update } = catalog;
+        const { promise, resolve } = Promise.withResolvers();
+        catalog.update = (...args) => promise.then(() => update(...args));
+        return { release: resolve };
+    });
+    await button(page, 'Accept all for Mia').tap();
+    await expect(button(page, 'Undo')).toBeDisabled();
+
+    await blockedWrites.evaluate(({ release }) => release());
+    await button(page, 'Undo').tap();
+    await expect(button(suggestionCards(page, 'Mia'), 'Accept')).toHaveCount(2);
+    await expect(suggestionCards(page, 'Leo')).toContainText('Rejected');
+});
+
 test('a long group is folded, and its heading stays in reach', async ({ app, page, touch }) => {
     await openWith(app, photosOf('Mia', 22));
     const showMore = button(page, 'Show more for Mia');

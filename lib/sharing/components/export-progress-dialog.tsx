@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
@@ -11,6 +12,9 @@ const SHOW_AFTER_MS = 400;
 
 export function ExportProgressDialog({ position, total, stop }: ExportProgress) {
     const { t } = useI18n();
+    // Auto-lock would suspend the app, and the export with it. Deactivation rejects if the Android
+    // activity has been destroyed, which has released the lock already.
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     const [isShown, setIsShown] = useState(false);
     useEffect(() => {
         const timer = setTimeout(() => setIsShown(true), SHOW_AFTER_MS);

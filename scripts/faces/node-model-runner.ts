@@ -1,19 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { compileFunction } from 'node:vm';
+import { logOnlyLiteRtErrors } from '@/dev/litert-logging';
 import { createLiteRtRunner } from '@/dev/stand-ins/model-litert';
 import { MODEL_FILES } from './model-files';
 
 const WASM_DIRECTORY = join(dirname(require.resolve('@litertjs/core/package.json')), 'wasm');
 
+logOnlyLiteRtErrors();
+
 // LiteRT.js expects a page or a web worker, so Node poses as a worker with no graphics card.
 Object.assign(globalThis, {
     self: globalThis,
-    Module: {
-        printErr(line: string) {
-            if (!/^(INFO|WARNING):/.test(line)) console.error(line);
-        },
-    },
     importScripts(path: string) {
         const source = `${readFileSync(path, 'utf8')}\nself.ModuleFactory = ModuleFactory;`;
         compileFunction(source, ['require', '__dirname'])(require, WASM_DIRECTORY);

@@ -7,6 +7,7 @@ export type PersonFeatures = Float32Array[];
 // Hyperparameters, selected by cross-validation: see docs/face-suggestions.md.
 const CHILDREN_WEIGHT = 0.8;
 const RIDGE = 0.03;
+/** The operating point: a higher value raises recall and lowers precision. */
 const BASE_SIMILARITY = 0.48;
 
 const INT16_MAX = 2 ** 15 - 1;

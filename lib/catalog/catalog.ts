@@ -87,7 +87,7 @@ export interface CatalogReader {
  * Writes run one after another and resolve once they are on disk. A failed one rejects with a
  * `SaveError`, and a refused name with a `ChildNameError`.
  */
-export interface CatalogWriter {
+interface CatalogWriter {
     /** Resolves without waiting for the thumbnail, or for older days to load. */
     addPhoto(capture: Capture): Promise<PhotoEntry>;
     /**

@@ -7,7 +7,7 @@ import { hasFile, newCopyFolder, type PhotoSource } from './copies';
 import type { PhotoLibrary } from './destinations';
 import { createFileNamer } from './file-names';
 
-export type ExportProblem = 'missingFile' | 'storageFull' | 'failed' | 'notRecorded';
+type ExportProblem = 'missingFile' | 'storageFull' | 'failed' | 'notRecorded';
 
 export interface ExportResult {
     /** How many reached the phone's library. */

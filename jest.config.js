@@ -6,6 +6,8 @@ function phoneProject(platform) {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/{device,app}/**/__tests__/**/*.test.{ts,tsx}'],
+        // No test uses snapshots, and Jest crashes when it transpiles both presets' resolvers at once.
+        snapshotResolver: undefined,
         resolver: 'react-native-worklets/jest/resolver',
         setupFiles: [
             'react-native-gesture-handler/jestSetup',

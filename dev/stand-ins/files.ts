@@ -32,9 +32,7 @@ export const browserFiles: Files = {
     readText: async (uri) => new TextDecoder().decode(await read(uri)),
     readBytes: async (uri, maxBytes) => (await read(uri)).slice(0, maxBytes),
     write(uri, content) {
-        // Copied, because IndexedDB would store all of the buffer behind a view.
-        const bytes =
-            typeof content === 'string' ? new TextEncoder().encode(content) : content.slice();
+        const bytes = copyToBytes(content);
         return change(async (entries) => {
             await requireParent(entries, uri);
             await store(entries, uri, bytes);
@@ -67,6 +65,20 @@ export const browserFiles: Files = {
     },
 };
 
+export interface FileWrite {
+    uri: string;
+    content: string | Uint8Array;
+}
+
+/** For seeding: one transaction, without the parent directory and free space checks of `write`. */
+export async function writeFileBatch(writes: readonly FileWrite[]): Promise<void> {
+    await change(async (entries) => {
+        await Promise.all(
+            writes.map(({ uri, content }) => entries.put(copyToBytes(content), keyOf(uri)))
+        );
+    });
+}
+
 /** Resolves once an `<img>` can show a file by its URI. */
 export async function serveFileUris(): Promise<void> {
     const { serviceWorker } = navigator;
@@ -79,6 +91,11 @@ export async function serveFileUris(): Promise<void> {
         serviceWorker.addEventListener('controllerchange', resolve, { once: true });
         active?.postMessage('claim');
     });
+}
+
+/** Copies, because IndexedDB would store all of the buffer behind a view. */
+function copyToBytes(content: string | Uint8Array): Uint8Array {
+    return typeof content === 'string' ? new TextEncoder().encode(content) : content.slice();
 }
 
 async function list(folder: string): Promise<string[]> {

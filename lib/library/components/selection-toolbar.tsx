@@ -2,7 +2,7 @@ import { BlurView } from 'expo-blur';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from '@/components/text';
+import { LiveText } from '@/components/live-text';
 import { useI18n } from '@/hooks/use-i18n';
 import { PhotoActions } from '@/lib/photo-actions/components/photo-actions';
 import { useBackEndsSelection } from '../hooks/use-back-ends-selection';
@@ -28,9 +28,9 @@ export function SelectionToolbar({ onHeight }: { onHeight(points: number): void 
                 className="border-t border-divider bg-surface/85 px-2 pt-2 android:bg-surface"
                 style={{ paddingBottom: Math.max(bottom, 4) }}
             >
-                <Text variant="subhead" aria-live="polite" className="text-center font-semibold">
+                <LiveText variant="subhead" className="text-center font-semibold">
                     {t('library.selected', { count: photoIds.length })}
-                </Text>
+                </LiveText>
                 <PhotoActions photoIds={photoIds} tone="surface" onDone={end} />
             </View>
         </View>

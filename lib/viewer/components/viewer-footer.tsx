@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/button';
-import { Text } from '@/components/text';
+import { LiveText } from '@/components/live-text';
 import { useI18n } from '@/hooks/use-i18n';
 import type { PhotoEntry } from '@/lib/catalog/records';
 import { PhotoActions } from '@/lib/photo-actions/components/photo-actions';
@@ -36,16 +36,11 @@ export function ViewerFooter({ entry, draft, showsFaces, onShowFaces, onCancel }
             )}
             {showsFaces ? (
                 <View className="min-h-9 justify-center px-4">
-                    <Text
-                        aria-live="polite"
-                        variant="footnote"
-                        tone="white"
-                        className="text-center"
-                    >
+                    <LiveText variant="footnote" tone="white" className="text-center">
                         {t(
                             `viewer.hint.${facesHintFor(entry.photo, draft.names, draft.hasChanges)}`
                         )}
-                    </Text>
+                    </LiveText>
                 </View>
             ) : (
                 <ChildChips key={entry.photo.id} entry={entry} />

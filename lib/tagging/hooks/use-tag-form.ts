@@ -11,9 +11,8 @@ export function useTagForm(photoIds: readonly string[]) {
     const catalog = useCatalog();
     const attemptSave = useSaveAttempt();
     const track = useTrack();
-    const [saved, setSaved] = useState(() =>
-        boxesFor(photoIds.flatMap((id) => catalog.entry(id) ?? []))
-    );
+    const readSavedBoxes = () => boxesFor(photoIds.flatMap((id) => catalog.entry(id) ?? []));
+    const [saved, setSaved] = useState(readSavedBoxes);
     const [boxes, setBoxes] = useState(saved);
     const [isWriting, setIsWriting] = useState(false);
     const newChild = useAddChild(({ id }) => setBoxes((shown) => tickBox(shown, id)));
@@ -35,8 +34,9 @@ export function useTagForm(photoIds: readonly string[]) {
             catalog.update(photoIds, (entry) => changeTags(entry, change, stamp))
         );
         setIsWriting(false);
+        // Also after a failure, which leaves the days before it written.
+        setSaved(readSavedBoxes());
         if (!isSaved) return false;
-        setSaved(shown);
         track({ name: 'photos_tagged', count: photoIds.length });
         return true;
     }

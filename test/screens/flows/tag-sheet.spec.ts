@@ -171,6 +171,33 @@ test.describe('with one untagged photo', () => {
     });
 });
 
+test('unchecking a child after a partly failed Save removes the written tags', async ({
+    page,
+    app,
+    touch,
+}) => {
+    await openTagSheet({ page, app, touch }, { children: ['Mia'], photos: [{}, { daysAgo: 1 }] });
+    // Storage fills up once the first day's records are written.
+    await page.evaluate(() => {
+        const { files, switches } = window.cubbyroll;
+        const { write } = files;
+        files.write = async (uri, content) => {
+            files.write = write;
+            await write(uri, content);
+            switches.setState({ fullStorage: true });
+        };
+    });
+    await getTagCheckbox(page, 'Mia').tap();
+    await getButton(page, 'Save').tap();
+    await page.getByRole('alert').tap();
+    expect((await readTagNames(page)).flat()).toEqual(['Mia']);
+
+    await app.setSwitches({ fullStorage: false });
+    await getTagCheckbox(page, 'Mia').tap();
+    await saveTagSheet(page);
+    expect(await readTagNames(page)).toEqual([[], []]);
+});
+
 test('24 children fit without scrolling', async ({ page, app, touch }) => {
     await openTagSheet({ page, app, touch }, { children: CLASS_OF_24, photos: 1 });
     for (const name of CLASS_OF_24) {

@@ -1,6 +1,7 @@
 import { useI18n } from '@/hooks/use-i18n';
 import { Button } from './button';
 import { Dialog } from './dialog';
+import { DoubleTapGuard } from './double-tap-guard';
 
 interface Props {
     title: string;
@@ -30,6 +31,7 @@ export function ConfirmDialog({
                 onPress={() => onConfirm()}
             />
             <Button size="wide" fill="grey" label={t('common.cancel')} onPress={() => onCancel()} />
+            <DoubleTapGuard />
         </Dialog>
     );
 }

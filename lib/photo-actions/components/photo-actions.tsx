@@ -4,6 +4,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { useI18n } from '@/hooks/use-i18n';
 import { useExport } from '@/lib/sharing/hooks/use-export';
 import { useShare } from '@/lib/sharing/hooks/use-share';
@@ -14,7 +15,7 @@ import { useColors } from '@/theme/use-colors';
 import { ActionButton } from './action-button';
 import { DeletePhotosDialog } from './delete-photos-dialog';
 
-export type PhotoAction = 'tag' | 'share' | 'export' | 'delete';
+type PhotoAction = 'tag' | 'share' | 'export' | 'delete';
 
 interface Props {
     /** An action keeps the photos that were here when she tapped it. */
@@ -78,6 +79,7 @@ export function PhotoActions({ photoIds, tone, onDone }: Props) {
                 disabled={disabled}
                 onPress={() => setIdsToDelete(photoIds)}
             />
+            <DoubleTapGuard />
             {idsToDelete && (
                 <DeletePhotosDialog
                     photoIds={idsToDelete}

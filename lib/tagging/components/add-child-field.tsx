@@ -19,7 +19,12 @@ export function AddChildField({ form, Input }: Props) {
             // Return on an empty field ends a run of names.
             onSubmit={form.text === '' ? Keyboard.dismiss : form.add}
         >
-            <Button fill="tinted" label={t('tagging.add')} onPress={() => form.add()} />
+            <Button
+                fill="tinted"
+                label={t('tagging.add')}
+                disabled={form.text === ''}
+                onPress={() => form.add()}
+            />
         </NameField>
     );
 }

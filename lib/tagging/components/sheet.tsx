@@ -13,6 +13,7 @@ import {
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { IconButton } from '@/components/icon-button';
 import { Text } from '@/components/text';
 import { useI18n } from '@/hooks/use-i18n';
@@ -50,12 +51,14 @@ export function Sheet({
     const { top } = useSafeAreaInsets();
     const sheet = useRef<BottomSheet>(null);
     const [isAsking, setIsAsking] = useState(false);
+    const [isClosing, setIsClosing] = useState(false);
     /** From -1, closed, to 0, open. */
     const position = useSharedValue(-1);
     const dimming = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
     function close() {
         setIsAsking(false);
+        setIsClosing(true);
         Keyboard.dismiss();
         // The library ignores `forceClose` until the sheet has begun to slide in.
         if (position.get() === -1) removeSheet();
@@ -120,6 +123,8 @@ export function Sheet({
                     {children}
                 </View>
             </BottomSheet>
+            {/* The names move under the finger during both animations. */}
+            <DoubleTapGuard key={isClosing ? 'closing' : 'opening'} />
             {isAsking && <DiscardDialog onDiscard={close} onKeep={() => setIsAsking(false)} />}
         </View>
     );

@@ -20,6 +20,7 @@ export const getAddChildField = (page: Page) => page.getByRole('textbox', { name
 export async function waitForSheet(page: Page) {
     const sheet = page.getByRole('dialog');
     await expect(sheet).toBeInViewport({ ratio: 0.99 });
+    await expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
     await sheet.tap({ trial: true });
 }
 

@@ -4,6 +4,11 @@ import { type Drag, type GridView, startDrag } from '../utils/drag-selection';
 import { useSelection, useSelectionStore } from './use-selection';
 
 const LONG_PRESS_MS = 400;
+/**
+ * Points; any value above the platform's touch slop. A long-press pan fails above the slop, but by
+ * default activates at exactly that distance, so a scroll could select photos.
+ */
+const LONG_PRESS_MIN_DISTANCE = 100;
 /** Points that a finger moves before its direction decides between selecting and scrolling. */
 const SLOP = 8;
 /** A pointer that ends a drag can also click the cell where it began, within this time. */
@@ -51,7 +56,9 @@ export function useDragGestures(view: RefObject<GridView | null>) {
                 });
 
         return [
-            dragging(Gesture.Pan(), 'select').activateAfterLongPress(LONG_PRESS_MS),
+            dragging(Gesture.Pan(), 'select')
+                .activateAfterLongPress(LONG_PRESS_MS)
+                .minDistance(LONG_PRESS_MIN_DISTANCE),
             dragging(Gesture.Pan(), 'toggle')
                 .enabled(isSelecting)
                 .activeOffsetX([-SLOP, SLOP])

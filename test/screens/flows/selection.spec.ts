@@ -111,6 +111,25 @@ test.describe('dragging', () => {
         await expectSelected(page, 1);
     });
 
+    test('a movement of exactly the touch slop is not a long press', async ({
+        page,
+        app,
+        touch,
+    }) => {
+        const { cells } = await openGrid(page, app, { photos: 3 });
+        const webTouchSlop = 15;
+        const y = Math.round((await centreOf(cells[0])).y);
+
+        // A mouse, because Chromium suppresses a touch's first points of movement.
+        await page.mouse.move(50, y);
+        await page.mouse.down();
+        await page.mouse.move(50 + webTouchSlop, y);
+        await page.mouse.move(200, y);
+        await touch.hold();
+
+        await expect(selectionToolbar(page)).toHaveCount(0);
+    });
+
     test('the click that ends a mouse drag does not toggle a photo', async ({ page, app }) => {
         const { cells } = await openGrid(page, app, { photos: 3 });
         await cells[0].hover();

@@ -1,4 +1,4 @@
-import { CLOSED_APP_ADDRESS } from '@/dev/addresses';
+import { APP_ADDRESS, CLOSED_APP_ADDRESS } from '@/dev/addresses';
 import { startAnalyticsEndpoint } from '@/test/fakes/analytics-endpoint';
 import { expect, test } from '../common/fixtures';
 import { actOnSelection, openFromLibrary, photoCell, selectPhotos } from '../common/library';
@@ -105,6 +105,21 @@ test('events queued before a restart are sent on reconnection', async ({ page, a
     await app.setSwitches({ offline: false });
     await expect.poll(() => queuedEvents(page)).toEqual([]);
     expect((await readOutbox(page)).analytics).toMatchObject(expectedEvents);
+});
+
+test('the analytics parameter still applies after a reload', async ({ page, app }) => {
+    const endpoint = await startAnalyticsEndpoint(204);
+    try {
+        await app.open({ settings: { onboardingSeen: false } });
+        await page.goto(`${APP_ADDRESS}&analytics=${endpoint.address}`);
+        await getButton(page, 'Get started').waitFor();
+        await page.reload();
+        await getButton(page, 'Get started').tap();
+
+        await expect.poll(() => endpoint.posts).toHaveLength(1);
+    } finally {
+        await endpoint.stop();
+    }
 });
 
 test.describe('a full journey with an HTTP analytics endpoint', () => {

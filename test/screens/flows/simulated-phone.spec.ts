@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../common/fixtures';
-import { photoCell, photoCells } from '../common/library';
+import { filterChip, photoCell, photoCells } from '../common/library';
 import { referencePhotos } from '../common/seeds';
+import { CLASS_OF_24 } from '../common/tagging';
 
 const shutter = (page: Page) => page.getByRole('button', { name: 'Take photo' });
 const openLibrary = (page: Page) => page.getByRole('button', { name: 'Library' }).tap();
@@ -37,6 +38,20 @@ test('a covered screen is out of reach and keeps its list short', async ({ page,
     await page.getByRole('button', { name: 'Back' }).tap();
     await expect(photoCells(page).first()).toBeVisible();
     expect(await photoCells(page).count()).toBeLessThan(60);
+});
+
+test.describe('with a mouse', () => {
+    test.use({ hasTouch: false, isMobile: false });
+
+    test('the wheel scrolls the filter row horizontally', async ({ page, app }) => {
+        await app.open({ children: CLASS_OF_24 });
+        await app.goTo('Library');
+        await filterChip(page, 'Untagged').hover();
+        await expect(filterChip(page, 'Child X')).not.toBeInViewport();
+
+        await page.mouse.wheel(0, 2000);
+        await expect(filterChip(page, 'Child X')).toBeInViewport();
+    });
 });
 
 test('a seed gives its photos in order, with their tags and suggestions', async ({ app }) => {

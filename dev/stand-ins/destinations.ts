@@ -1,3 +1,4 @@
+import { showSuccess } from '@/components/toasts';
 import type { Files } from '@/lib/catalog/files';
 import type { Destinations } from '@/lib/sharing/utils/destinations';
 import { addToOutbox, type ReceivedFile } from '../outbox';
@@ -16,6 +17,7 @@ export function createStandInDestinations(files: Files): Destinations {
                 }
                 if (useSwitches.getState().shareCancelled) return false;
                 addToOutbox('shares', [await Promise.all(uris.map((uri) => receive(files, uri)))]);
+                showSuccess('A phone would open its share sheet now. The panel lists the files.');
                 return true;
             },
         },

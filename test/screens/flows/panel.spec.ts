@@ -238,6 +238,15 @@ for (const [action, destination] of [
     });
 }
 
+test('Share reports that the share sheet is simulated', async ({ phone }) => {
+    await openCamera(phone);
+    await takePhotos(phone, 1);
+    await getButton(phone, 'Last photo').click();
+    await getButton(phone, 'Share').click();
+
+    await expect(phone.getByRole('alert')).toContainText('would open its share sheet');
+});
+
 test('a narrow window gives the app all of it and collapses the panel', async ({ page, panel }) => {
     const size = { width: 375, height: 667 };
     await page.setViewportSize(size);

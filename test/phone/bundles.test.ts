@@ -6,7 +6,16 @@ import { dependencies } from '../../package.json';
 import { expo, linkedPackages, root, scratchFolder } from './expo-tools';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
-const SCREENS = ['camera', 'library', 'viewer', 'children', 'child', 'suggestions', 'settings'];
+const SCREENS = [
+    'camera',
+    'library',
+    'viewer',
+    'children',
+    'child',
+    'suggestions',
+    'partly-tagged',
+    'settings',
+];
 const NATIVE_SOURCE_DIRECTORIES = { ios: ['ios', 'apple'], android: ['android'] };
 const MODELS = [
     '@mediapipe/face_detection/face_detection_full_range.tflite',

@@ -1,6 +1,6 @@
 const light = {
     surface: '#FFFFFF',
-    /** Sheets, dialogs and toasts. */
+    /** Sheets and dialogs. */
     raised: '#FFFFFF',
     /** Grey buttons, chips, fields, and the place of a photo that has not loaded. */
     fill: '#EFEFF4',
@@ -15,7 +15,7 @@ const light = {
     destructive: '#D70015',
     /** Red text and icons. */
     danger: '#C80014',
-    /** Focus square, sun and warnings over the camera's black. */
+    /** Focus square, sun, suggested faces and warnings over black. */
     highlight: '#FFD60A',
 };
 

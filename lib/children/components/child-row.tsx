@@ -23,7 +23,7 @@ export function ChildRow({ child }: { child: Child }) {
     const [dialog, setDialog] = useState<DialogKind>();
     const closeDialog = () => setDialog(undefined);
     const { name } = child;
-    const photos = t('tagging.photoCount', { count });
+    const photos = t('common.photoCount', { count });
 
     function openPage() {
         Keyboard.dismiss();

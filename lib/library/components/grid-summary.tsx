@@ -32,7 +32,7 @@ export function GridSummary({ filter, columns, onStep }: Props) {
     return (
         <View className="flex-row items-center pl-4">
             <Text variant="subhead" tone="muted" className="flex-1">
-                {t('library.photoCount', { count })}
+                {t('common.photoCount', { count })}
             </Text>
             {STEPS.map(({ step, icon }) => (
                 <IconButton

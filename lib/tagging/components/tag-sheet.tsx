@@ -21,7 +21,7 @@ export function TagSheet({ photoIds, onSaved }: TagRequest) {
         <Sheet
             ref={sheet}
             title={t('tagging.title')}
-            subtitle={t('tagging.photoCount', { count: photoIds.length })}
+            subtitle={t('common.photoCount', { count: photoIds.length })}
             trailing={
                 <Button label={t('common.save')} disabled={form.isSaving} onPress={saveAndClose} />
             }

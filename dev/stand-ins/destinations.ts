@@ -2,6 +2,7 @@ import { showSuccess } from '@/components/toasts';
 import type { Files } from '@/lib/catalog/files';
 import type { Destinations } from '@/lib/sharing/utils/destinations';
 import { addToOutbox, type ReceivedFile } from '../outbox';
+import { sleep } from '../sleep';
 import { useSwitches } from '../switches';
 
 const SLOW_EXPORT_MS = 2000;
@@ -29,7 +30,7 @@ export function createStandInDestinations(files: Files): Destinations {
             async add(uri) {
                 const { exportDenied, exportSlow } = useSwitches.getState();
                 if (exportDenied || !hasAskedForAccess) throw new Error('No access to add photos');
-                if (exportSlow) await new Promise((resume) => setTimeout(resume, SLOW_EXPORT_MS));
+                if (exportSlow) await sleep(SLOW_EXPORT_MS);
                 addToOutbox('phoneLibrary', [await receive(files, uri)]);
             },
         },

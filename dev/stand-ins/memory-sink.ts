@@ -1,4 +1,5 @@
 import type { AnalyticsEvent, AnalyticsSink } from '@/lib/analytics/utils/sink';
+import { sleep } from '../sleep';
 
 interface MemorySink extends AnalyticsSink {
     batches: (readonly AnalyticsEvent[])[];
@@ -12,7 +13,7 @@ export function createMemorySink(onBatch?: (events: readonly AnalyticsEvent[]) =
         isFailing: false,
         delayMs: 0,
         async send(events) {
-            await new Promise((resume) => setTimeout(resume, sink.delayMs));
+            await sleep(sink.delayMs);
             if (sink.isFailing) throw new Error('The endpoint refused the batch');
             sink.batches.push(events);
             onBatch?.(events);

@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 /** Distances between the two pointers, in points. */
 const INITIAL_SPAN = 100;
 const MIN_SPAN = 20;
@@ -27,7 +29,7 @@ export function enableWheelPinch(): void {
         event.preventDefault();
         event.stopPropagation();
         pinch ??= startPinch(event.clientX, event.clientY);
-        const delta = Math.max(-MAX_WHEEL_DELTA, Math.min(event.deltaY, MAX_WHEEL_DELTA));
+        const delta = clamp(event.deltaY, -MAX_WHEEL_DELTA, MAX_WHEEL_DELTA);
         pinch?.scaleBy(Math.exp(-delta / 100));
         clearTimeout(idleTimer);
         idleTimer = setTimeout(() => {
@@ -62,7 +64,7 @@ function startPinch(x: number, y: number): Pinch | undefined {
     target.releasePointerCapture = () => undefined;
     gestureView.append(target);
 
-    const centreX = Math.max(INITIAL_SPAN, Math.min(x, innerWidth - INITIAL_SPAN));
+    const centreX = clamp(x, INITIAL_SPAN, innerWidth - INITIAL_SPAN);
 
     function dispatchPointerEvents(
         type: 'pointerdown' | 'pointermove' | 'pointerup',

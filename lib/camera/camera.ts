@@ -1,16 +1,11 @@
 import type { ComponentType } from 'react';
 import type { CameraFacing } from '@/lib/catalog/records';
+import type { Point } from '@/utils/geometry';
 
 /** Both ends are included. */
 export interface Range {
     min: number;
     max: number;
-}
-
-/** Points from the preview's top left corner. */
-export interface Point {
-    x: number;
-    y: number;
 }
 
 /** iOS counts in EV. Android counts in whole steps, and does not tell their size. */
@@ -36,7 +31,10 @@ export interface Lens {
     setZoom(factor: number): Promise<void>;
     /** In the unit of `biasRange`. */
     setBias(bias: number): Promise<void>;
-    /** Meters focus and exposure there, and leaves the bias as it is. */
+    /**
+     * Meters focus and exposure at `point`, in points from the preview's top left corner. The bias
+     * is unchanged.
+     */
     focusAt(point: Point): Promise<void>;
     /** Writes a JPEG to a temporary file and gives its URI. It may never settle. */
     capture(options: { flash: boolean }): Promise<string>;

@@ -1,3 +1,4 @@
+import type { Size } from '@/utils/geometry';
 import type { Box, CameraFacing, Child, Face, PhotoEntry } from './records';
 
 export type PhotoFilter =
@@ -49,7 +50,7 @@ export interface EntryChange {
 
 export interface Thumbnailer {
     /** Writes an upright JPEG of exactly this size to a temporary file, and gives its URI. */
-    resize(photoUri: string, size: { width: number; height: number }): Promise<string>;
+    resize(photoUri: string, size: Size): Promise<string>;
 }
 
 /**

@@ -1,12 +1,7 @@
-export interface Point {
-    x: number;
-    y: number;
-}
+import { clamp } from '@/utils/clamp';
+import type { Point, Size } from '@/utils/geometry';
 
-export interface Size {
-    width: number;
-    height: number;
-}
+export type { Point, Size };
 
 /** In pixels, where the top left pixel spans 0 to 1. */
 export interface Region extends Point, Size {}
@@ -70,8 +65,4 @@ export function getIntersectionArea(a: Region, b: Region): number {
     const width = Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x);
     const height = Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y);
     return Math.max(0, width) * Math.max(0, height);
-}
-
-function clamp(value: number, min: number, max: number): number {
-    return Math.min(Math.max(value, min), max);
 }

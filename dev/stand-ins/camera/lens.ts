@@ -1,3 +1,4 @@
+import { sleep } from '@/dev/sleep';
 import { browserFiles, CAMERA_FOLDER } from '@/dev/stand-ins/files';
 import { useSwitches } from '@/dev/switches';
 import type { Lens, Range } from '@/lib/camera/camera';
@@ -57,7 +58,7 @@ export function startLens(facing: CameraFacing, sensor: Sensor): Lens & { stop()
         return async (value: number) => {
             if (!(value >= min && value <= max)) throw new RangeError(`No ${setting} of ${value}`);
             const call = ++calls;
-            await new Promise((resolve) => setTimeout(resolve, SETTING_MS));
+            await sleep(SETTING_MS);
             requireRunning();
             if (call !== calls) throw new Error(`Cancelled by a newer ${setting}`);
             settings[setting] = value;

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { palettes } from '@/theme/colors';
-import type { Point } from '../camera';
+import type { Point } from '@/utils/geometry';
 import { useCameraState } from '../hooks/use-camera-session';
 
 const SIDE = 72;

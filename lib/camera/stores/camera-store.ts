@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CameraFacing } from '@/lib/catalog/records';
-import type { Point, Range } from '../camera';
+import type { Point } from '@/utils/geometry';
+import type { Range } from '../camera';
 
 export type LossReason = 'storageFull' | 'failed' | 'camera';
 

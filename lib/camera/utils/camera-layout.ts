@@ -1,7 +1,4 @@
-interface Size {
-    width: number;
-    height: number;
-}
+import type { Size } from '@/utils/geometry';
 
 /** In points. */
 export const TOP_BAR_HEIGHT = 60;

@@ -1,7 +1,9 @@
-import type { Lens, Point } from '../camera';
+import { clamp } from '@/utils/clamp';
+import type { Point } from '@/utils/geometry';
+import type { Lens } from '../camera';
 import type { CameraStore } from '../stores/camera-store';
 import { createLatestSender } from './latest-sender';
-import { biasFor, clamp, exposureRangeOf } from './ranges';
+import { biasFor, exposureRangeOf } from './ranges';
 
 const FOCUS_SQUARE_MS = 1500;
 
@@ -13,13 +15,15 @@ export function createLensControls(store: CameraStore) {
     function setZoom(factor: number) {
         // A pinch gives NaN when both fingers are on one spot.
         if (Number.isNaN(factor)) return;
-        const zoom = clamp(factor, store.getState().zoomRange);
+        const { min, max } = store.getState().zoomRange;
+        const zoom = clamp(factor, min, max);
         store.setState({ zoom });
         link?.zoom.send(zoom);
     }
 
     function setExposure(ev: number) {
-        const exposure = clamp(ev, store.getState().exposureRange);
+        const { min, max } = store.getState().exposureRange;
+        const exposure = clamp(ev, min, max);
         store.setState({ exposure });
         link?.bias.send(biasFor(exposure, link.lens.biasRange));
     }

@@ -1,11 +1,8 @@
+import { clamp } from '@/utils/clamp';
 import type { BiasRange, Range } from '../camera';
 
 /** The sun slider's reach to either side, in EV. */
 export const EXPOSURE_LIMIT = 2;
-
-export function clamp(value: number, { min, max }: Range): number {
-    return Math.min(max, Math.max(min, value));
-}
 
 /** What the labels show. Adding zero turns −0 into 0. */
 export function roundToTenth(value: number): number {
@@ -28,8 +25,8 @@ export function exposureRangeOf({ min, max, unit }: BiasRange): Range {
  * The slider's value in the camera's unit. Steps have no known size, so the slider's ends stand for
  * the last step to either side: true EV only where the camera reaches ±2 EV.
  */
-export function biasFor(exposure: number, range: BiasRange): number {
-    if (range.unit === 'ev') return clamp(exposure, range);
-    const lastStep = exposure < 0 ? range.min : range.max;
-    return clamp(Math.round((Math.abs(exposure) / EXPOSURE_LIMIT) * lastStep) + 0, range);
+export function biasFor(exposure: number, { min, max, unit }: BiasRange): number {
+    if (unit === 'ev') return clamp(exposure, min, max);
+    const lastStep = exposure < 0 ? min : max;
+    return clamp(Math.round((Math.abs(exposure) / EXPOSURE_LIMIT) * lastStep) + 0, min, max);
 }

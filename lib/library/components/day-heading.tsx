@@ -3,6 +3,7 @@ import { Pressable, useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE, Text } from '@/components/text';
 import { useI18n } from '@/hooks/use-i18n';
 import type { DaySection } from '@/lib/catalog/catalog';
+import { clamp } from '@/utils/clamp';
 import { useSelection } from '../hooks/use-selection';
 import { areAllSelected } from '../stores/selection';
 import { dayBefore } from '../utils/day-before';
@@ -15,7 +16,7 @@ const PADDING = 10;
 /** In points. It is worked out, not measured, since every row's place depends on it. */
 export function useHeadingHeight(): number {
     const { fontScale } = useWindowDimensions();
-    return Math.ceil(LINE_HEIGHT * Math.max(1, Math.min(fontScale, MAX_FONT_SCALE))) + 2 * PADDING;
+    return Math.ceil(LINE_HEIGHT * clamp(fontScale, 1, MAX_FONT_SCALE)) + 2 * PADDING;
 }
 
 interface Props {

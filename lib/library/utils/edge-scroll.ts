@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 /** Points from an edge at which scrolling starts. */
 const EDGE_ZONE = 72;
 /** Points a second, with the finger at the edge or past it. */
@@ -13,6 +15,6 @@ export function edgeScrollSpeed(startY: number, y: number, visibleHeight: number
 }
 
 function speedAt(distanceToEdge: number): number {
-    const depth = Math.max(0, Math.min(1 - distanceToEdge / EDGE_ZONE, 1));
+    const depth = clamp(1 - distanceToEdge / EDGE_ZONE, 0, 1);
     return TOP_SPEED * depth ** 2;
 }

@@ -1,4 +1,5 @@
 import type { DaySection } from '@/lib/catalog/catalog';
+import { clamp } from '@/utils/clamp';
 
 /** Lengths are points. */
 export interface GridMeasures {
@@ -99,15 +100,12 @@ export function rowOfPosition(layout: GridLayout, position: number): number {
 export function photoNear(layout: GridLayout, { x, y }: GridPoint) {
     const { columns, width, headingHeight, rowHeight } = layout;
     const { section, top, rowCount, firstPosition } = findDay(layout, 'top', y);
-    const column = clamp(Math.floor((x / width) * columns), columns - 1);
+    const column = clamp(Math.floor((x / width) * columns), 0, columns - 1);
     const photoRow = Math.floor((y - top - headingHeight) / rowHeight);
     const index = clamp(
-        clamp(photoRow, rowCount - 2) * columns + column,
+        clamp(photoRow, 0, rowCount - 2) * columns + column,
+        0,
         section.photoIds.length - 1
     );
     return { position: firstPosition + index, isHit: index === photoRow * columns + column };
-}
-
-function clamp(value: number, max: number): number {
-    return Math.max(0, Math.min(value, max));
 }

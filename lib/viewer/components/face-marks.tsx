@@ -1,16 +1,9 @@
 import { useMemo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useColors } from '@/theme/use-colors';
+import type { Point, Size } from '@/utils/geometry';
 import type { FaceName } from '../utils/face-names';
-import {
-    centreOf,
-    fitInto,
-    type Point,
-    pointFacing,
-    type Rect,
-    rectOfFace,
-    type Size,
-} from '../utils/geometry';
+import { centreOf, fitInto, pointFacing, type Rect, rectOfFace } from '../utils/geometry';
 import { placeLabels } from '../utils/place-labels';
 import { FaceLabel } from './face-label';
 

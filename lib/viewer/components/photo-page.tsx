@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { useCatalogValue } from '@/hooks/use-catalog';
+import type { Size } from '@/utils/geometry';
 import type { FaceDraft } from '../hooks/use-face-draft';
-import { fitInto, type Rect, type Size } from '../utils/geometry';
+import { fitInto, type Rect } from '../utils/geometry';
 import { FaceMarks } from './face-marks';
 import { FullPhoto } from './full-photo';
 import { ZoomView } from './zoom-view';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../utils/geometry';
+import type { Size } from '@/utils/geometry';
 
 /** A view's size, and the `onLayout` that keeps it up to date. */
 export function useSize() {

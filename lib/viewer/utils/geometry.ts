@@ -1,14 +1,6 @@
 import type { Box } from '@/lib/catalog/records';
-
-export interface Point {
-    x: number;
-    y: number;
-}
-
-export interface Size {
-    width: number;
-    height: number;
-}
+import { clamp } from '@/utils/clamp';
+import type { Point, Size } from '@/utils/geometry';
 
 /** Points, named so that it can be a view's style. */
 export interface Rect extends Size {
@@ -64,8 +56,4 @@ export function overlapOf(a: Rect, b: Rect): number {
     return (
         width * Math.max(0, Math.min(a.top + a.height, b.top + b.height) - Math.max(a.top, b.top))
     );
-}
-
-function clamp(value: number, least: number, most: number) {
-    return Math.max(least, Math.min(most, value));
 }

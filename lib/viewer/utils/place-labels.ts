@@ -1,4 +1,5 @@
-import { centreOf, movedInto, overlapOf, type Rect, type Size } from './geometry';
+import type { Size } from '@/utils/geometry';
+import { centreOf, movedInto, overlapOf, type Rect } from './geometry';
 
 /** What covering a whole face costs a label, as points of distance from its own face. */
 const COVERED_FACE_COST = 600;

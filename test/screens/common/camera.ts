@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { Photo } from '@/lib/catalog/records';
 import type { AppDriver } from './app-driver';
+import { getButton } from './locators';
 
 /** The chart's ground, and the side of the red square at its centre as a share of its width. */
 export const CHART = { grey: 100, square: 0.1 };
@@ -12,15 +13,14 @@ const CHART_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="8
     <rect x="60" y="200" width="90" height="90" fill="#00F"/></svg>`;
 
 export function cameraOn(page: Page) {
-    const button = (name: string) => page.getByRole('button', { name, exact: true });
     return {
         preview: page.getByRole('img', { name: /camera preview/ }),
         /** There only while the stand-in camera runs. */
         picture: page.getByTestId('live-picture'),
-        shutter: button('Take photo'),
-        library: button('Library'),
-        lastPhoto: button('Last photo'),
-        flip: button('Switch camera'),
+        shutter: getButton(page, 'Take photo'),
+        library: getButton(page, 'Library'),
+        lastPhoto: getButton(page, 'Last photo'),
+        flip: getButton(page, 'Switch camera'),
         flash: page.getByRole('switch', { name: 'Flash' }),
         zoom: page.getByRole('slider', { name: 'Zoom' }),
         exposure: page.getByRole('slider', { name: 'Brightness' }),

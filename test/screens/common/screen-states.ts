@@ -1,3 +1,4 @@
+import { getButton } from './locators';
 import { referencePhotos } from './seeds';
 
 export const LONGEST_NAME = 'Maximiliane-Theodora Wolkenstein-Okafors';
@@ -13,7 +14,7 @@ const POPULATED_LIBRARY = {
     ],
 };
 
-const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).first().tap();
+const tapButton = (page, name) => getButton(page, name).first().tap();
 const navigateTo =
     (route) =>
     ({ app }) =>
@@ -40,7 +41,7 @@ const runChildAction = (messageKey) => async (context) => {
     await tapButton(context.page, context.t(messageKey, { name: LONGEST_NAME }));
 };
 
-const getButton = (page, name) => page.getByRole('button', { name }).first();
+const getFirstMatchingButton = (page, name) => page.getByRole('button', { name }).first();
 const getDialog = ({ page }) => page.getByRole('dialog').or(page.getByRole('alertdialog')).last();
 
 /**
@@ -52,7 +53,8 @@ export const SCREEN_STATES = [
     {
         name: 'first-run card',
         options: { settings: { onboardingSeen: false } },
-        getReadyElement: ({ page, t }) => getButton(page, t('settings.firstRun.start')),
+        getReadyElement: ({ page, t }) =>
+            getFirstMatchingButton(page, t('settings.firstRun.start')),
     },
     {
         name: 'Camera',
@@ -62,12 +64,12 @@ export const SCREEN_STATES = [
     {
         name: 'Camera, permission denied',
         options: { switches: { cameraPermission: 'denied' } },
-        getReadyElement: ({ page, t }) => getButton(page, t('common.openSettings')),
+        getReadyElement: ({ page, t }) => getFirstMatchingButton(page, t('common.openSettings')),
     },
     {
         name: 'Library, empty',
         navigate: navigateTo('Library'),
-        getReadyElement: ({ page, t }) => getButton(page, t('library.openCamera')),
+        getReadyElement: ({ page, t }) => getFirstMatchingButton(page, t('library.openCamera')),
     },
     {
         name: 'Library',
@@ -103,19 +105,20 @@ export const SCREEN_STATES = [
         name: 'Export, permission denied',
         options: { photos: 1, switches: { exportDenied: true } },
         navigate: runSelectionAction('photoActions.export'),
-        getReadyElement: ({ page, t }) => getButton(page, t('common.openSettings')),
+        getReadyElement: ({ page, t }) => getFirstMatchingButton(page, t('common.openSettings')),
     },
     {
         name: 'Viewer',
         options: { photos: [{ faces: ['Mia', 'Leo'], tags: ['Mia', LONGEST_NAME] }] },
         navigate: (context) => openViewer(context),
-        getReadyElement: ({ page, t }) => getButton(page, t('photoActions.share')),
+        getReadyElement: ({ page, t }) => getFirstMatchingButton(page, t('photoActions.share')),
     },
     {
         name: 'Viewer, faces',
         options: POPULATED_LIBRARY,
         navigate: (context) => openViewer(context, true),
-        getReadyElement: ({ page, t }) => getButton(page, t('viewer.face.unnamed', { number: 2 })),
+        getReadyElement: ({ page, t }) =>
+            getFirstMatchingButton(page, t('viewer.face.unnamed', { number: 2 })),
     },
     {
         name: 'face sheet',
@@ -135,7 +138,7 @@ export const SCREEN_STATES = [
         name: 'Children',
         options: POPULATED_LIBRARY,
         navigate: navigateTo('Children'),
-        getReadyElement: ({ page }) => getButton(page, LONGEST_NAME),
+        getReadyElement: ({ page }) => getFirstMatchingButton(page, LONGEST_NAME),
     },
     {
         name: 'Child',
@@ -164,14 +167,14 @@ export const SCREEN_STATES = [
         name: 'Suggestions',
         options: POPULATED_LIBRARY,
         navigate: navigateTo('Suggestions'),
-        getReadyElement: ({ page, t }) => getButton(page, t('suggestions.reject')),
+        getReadyElement: ({ page, t }) => getFirstMatchingButton(page, t('suggestions.reject')),
     },
     {
         name: 'suggestion photo',
         options: POPULATED_LIBRARY,
         async navigate({ app, page, t }) {
             await app.goTo('Suggestions');
-            await getButton(page, t('suggestions.showPhoto')).tap();
+            await getFirstMatchingButton(page, t('suggestions.showPhoto')).tap();
         },
         getReadyElement: ({ page, t }) =>
             page.getByRole('img', { name: t('suggestions.markedPhoto') }),
@@ -186,7 +189,8 @@ export const SCREEN_STATES = [
         name: 'Settings',
         options: { photos: 2 },
         navigate: navigateTo('Settings'),
-        getReadyElement: ({ page, t }) => getButton(page, t('settings.backup.exportAll')),
+        getReadyElement: ({ page, t }) =>
+            getFirstMatchingButton(page, t('settings.backup.exportAll')),
     },
 ];
 

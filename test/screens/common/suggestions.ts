@@ -4,7 +4,7 @@ import { actOnSelection, selectPhotos } from './library';
 import type { Touch } from './touch';
 
 /** The real models load and run on whatever else the machine is doing. */
-const ANALYSIS_TIMEOUT_MS = 90_000;
+export const ANALYSIS_TIMEOUT_MS = 90_000;
 
 export const suggestionCards = (page: Page, name?: string) =>
     page.getByRole('group', { name: name ? `Is this ${name}?` : /^Is this / });

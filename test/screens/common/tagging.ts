@@ -1,10 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { getButton } from './locators';
 
 /** "Child A" to "Child X". */
 export const CLASS_OF_24 = [...'ABCDEFGHIJKLMNOPQRSTUVWX'].map((letter) => `Child ${letter}`);
-
-export const getButton = (scope: Page | Locator, name: string) =>
-    scope.getByRole('button', { name, exact: true });
 
 export const getTagSheet = (page: Page) => page.getByRole('dialog', { name: 'Tag children' });
 

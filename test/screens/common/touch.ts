@@ -1,9 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-
-export interface Point {
-    x: number;
-    y: number;
-}
+import type { Point } from '@/utils/geometry';
 
 /** A locator stands for its centre. */
 export type Target = Locator | Point;

@@ -1,9 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { cameraOn, setVisibility, takePhoto } from '../common/camera';
 import { expect, test } from '../common/fixtures';
-
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton, getHeading } from '../common/locators';
 
 for (const [title, switches] of [
     ['Cubbyroll needs the camera', { cameraPermission: 'undetermined' }],
@@ -13,11 +11,11 @@ for (const [title, switches] of [
 ]) {
     test(`"${title}" is accessible, and the Library works`, async ({ page, app, touch }) => {
         const { photoIds } = await app.open({ switches, photos: 1 });
-        await expect(heading(page, title)).toBeVisible();
+        await expect(getHeading(page, title)).toBeVisible();
         await expect(cameraOn(page).picture).not.toBeAttached();
         expect(await findViolations(page)).toEqual([]);
         await touch.tap(cameraOn(page).library);
-        await expect(heading(page, 'Library')).toBeVisible();
+        await expect(getHeading(page, 'Library')).toBeVisible();
         await expect(
             page.locator(`.phone-screen:not([inert]) img[src*="${photoIds[0]}"]`)
         ).toBeVisible();
@@ -33,14 +31,14 @@ test('the first visit asks for the camera, and a dismissed prompt can be had aga
     page.on('dialog', (prompt) => prompt[answers.shift()]());
     await app.open({ switches: { cameraPermission: 'undetermined' } });
     await expect.poll(() => answers).toEqual(['accept']);
-    await touch.tap(button(page, 'Allow camera'));
+    await touch.tap(getButton(page, 'Allow camera'));
     await takePhoto(page, app);
     expect(answers).toEqual([]);
 });
 
 test('a permission granted in Settings works on her return', async ({ page, app, touch }) => {
     await app.open({ switches: { cameraPermission: 'denied' } });
-    await touch.tap(button(page, 'Open Settings'));
+    await touch.tap(getButton(page, 'Open Settings'));
     await expect(page.getByText('A phone would open its Settings')).toBeVisible();
     await setVisibility(page, 'hidden');
     await app.setSwitches({ cameraPermission: 'granted' });
@@ -55,8 +53,8 @@ test('a camera that another app holds is tried again, and shoots once it is free
 }) => {
     await app.open({ switches: { cameraInUse: true } });
     await expect(cameraOn(page).shutter).toBeDisabled();
-    await touch.tap(button(page, 'Try again'));
-    await expect(heading(page, 'The camera isn’t responding')).toBeHidden();
+    await touch.tap(getButton(page, 'Try again'));
+    await expect(getHeading(page, 'The camera isn’t responding')).toBeHidden();
     await app.setSwitches({ cameraInUse: false });
     await takePhoto(page, app);
 });

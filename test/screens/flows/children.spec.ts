@@ -6,12 +6,12 @@ import {
     photoCells,
     selectPhotos,
 } from '../common/library';
+import { getButton } from '../common/locators';
 import { referencePhotos } from '../common/seeds';
 import {
     addChild,
     CLASS_OF_24,
     getAddChildField,
-    getButton,
     getTagCheckbox,
     saveTagSheet,
     waitForSheet,

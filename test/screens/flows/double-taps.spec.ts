@@ -1,12 +1,12 @@
 import { expect, test } from '../common/fixtures';
 import { openLibrary } from '../common/grid';
 import { filterChip, photoCell, selectPhotos } from '../common/library';
+import { getButton } from '../common/locators';
 import { readOutbox } from '../common/outgoing';
 import { referencePhotos } from '../common/seeds';
 import {
     CLASS_OF_24,
     getAddChildField,
-    getButton,
     getTagSheet,
     readTagNames,
     waitForSheet,

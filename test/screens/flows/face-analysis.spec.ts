@@ -3,6 +3,7 @@ import { PAUSE_AFTER_CAPTURE_MS } from '@/lib/faces/analysis-queue';
 import { setVisibility } from '../common/camera';
 import { expect, test } from '../common/fixtures';
 import { openFromLibrary } from '../common/library';
+import { getButton } from '../common/locators';
 import { losePhotoFile } from '../common/outgoing';
 import { pressShutter, suggestionCards, tagAsNewChild, untilAnalysed } from '../common/suggestions';
 
@@ -14,7 +15,6 @@ test('check 7: a new photo of Mia brings a suggestion, and Accept tags it', asyn
     page,
     touch,
 }) => {
-    const button = (name: string) => page.getByRole('button', { name, exact: true });
     async function shootMia(take: number) {
         await app.showShot({ children: ['Mia'], take });
         return pressShutter(page, app);
@@ -22,21 +22,21 @@ test('check 7: a new photo of Mia brings a suggestion, and Accept tags it', asyn
 
     await app.open();
     const firstIds = [await shootMia(1), await shootMia(2), await shootMia(3)];
-    await button('Library').tap();
+    await getButton(page, 'Library').tap();
     await tagAsNewChild(page, touch, firstIds, 'Mia');
-    await button('Back').tap();
+    await getButton(page, 'Back').tap();
     const photoId = await shootMia(4);
     await untilAnalysed(app);
 
-    await button('Library').tap();
-    await button('Suggestions, 1 to review').tap();
+    await getButton(page, 'Library').tap();
+    await getButton(page, 'Suggestions, 1 to review').tap();
     await expect(suggestionCards(page, 'Mia')).toHaveCount(1);
     expect((await app.entries())[0].tags).toEqual([]);
-    await button('Accept').tap();
+    await getButton(page, 'Accept').tap();
     await expect(suggestionCards(page)).toContainText('Accepted');
     expect((await app.entries())[0].tags).toMatchObject([{ photoId, source: 'suggestion' }]);
-    await button('Back').tap();
-    await expect(button('Suggestions')).toBeVisible();
+    await getButton(page, 'Back').tap();
+    await expect(getButton(page, 'Suggestions')).toBeVisible();
 });
 
 test('check 8: a photo already tagged with Mia gets no suggestion', async ({ app, page }) => {

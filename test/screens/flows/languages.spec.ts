@@ -1,16 +1,14 @@
 import { createDateFormats } from '@/locales/dates';
 import { languages } from '@/locales/languages';
 import { expect, test } from '../common/fixtures';
+import { getButton, getHeading } from '../common/locators';
 import { referencePhotos } from '../common/seeds';
-import { getButton } from '../common/tagging';
 
 /** The child's name and avatar initial, which no locale file contains. */
 const USER_TEXTS = ['Mia', 'M'];
 
 /** Japanese has no spaces, so each non-Latin letter is one word. */
 const splitWords = (text) => text.match(/\p{Script=Latin}+|\p{L}/gu) ?? [];
-
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 /** Returns every string in the `messages` tree, without placeholders. */
 function flattenMessages(messages) {

@@ -1,6 +1,7 @@
 import { expect, test } from '../common/fixtures';
+import { getButton } from '../common/locators';
 import { referencePhotos } from '../common/seeds';
-import { addChild, getButton, readTagNames, waitForSheet } from '../common/tagging';
+import { addChild, readTagNames, waitForSheet } from '../common/tagging';
 import {
     dragPhotoDown,
     expectCurrentPhoto,

@@ -3,9 +3,8 @@ import sharp from 'sharp';
 import { SAMPLE_PHOTOS } from '@/dev/sample-class/sample-photos';
 import { launchOptions } from '../common/chromium';
 import { test as base, expect } from '../common/fixtures';
-
-/** Covers loading and running the real models on a slow machine. */
-const ANALYSIS_TIMEOUT_MS = 100_000;
+import { getButton } from '../common/locators';
+import { ANALYSIS_TIMEOUT_MS } from '../common/suggestions';
 
 const test = base.extend<{ phone: FrameLocator; panel: Locator }>({
     phone: ({ page }, use) => use(page.getByTitle('Phone').contentFrame()),
@@ -22,9 +21,6 @@ test.use({
 });
 
 test.beforeEach(({ page }) => page.goto('/'));
-
-const getButton = (scope: Page | Locator | FrameLocator, name: string | RegExp) =>
-    scope.getByRole('button', { name, exact: true });
 
 const getPhotoCells = (phone: FrameLocator) => getButton(phone, /^Photo, /);
 

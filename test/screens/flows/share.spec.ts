@@ -1,8 +1,8 @@
 import { setVisibility } from '../common/camera';
 import { expect, test } from '../common/fixtures';
 import { actOnSelection, expectSelected, selectionToolbar, selectPhotos } from '../common/library';
+import { getButton } from '../common/locators';
 import { hashesOfOriginals, losePhotoFile, readOutbox } from '../common/outgoing';
-import { getButton } from '../common/tagging';
 
 /** Exceeds the lifetime of shared copies. */
 const TWO_HOURS_MS = 2 * 60 * 60 * 1000;

@@ -1,6 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import { expect, test } from '../common/fixtures';
 import { photoCell } from '../common/library';
+import { getButton } from '../common/locators';
 import { referencePhotos } from '../common/seeds';
 import { suggestionCards } from '../common/suggestions';
 import { centreOf } from '../common/touch';
@@ -9,8 +10,6 @@ const EMPTY_STATE = 'No suggestions. Tag a few photos of each child to get start
 const REFERENCES = [...referencePhotos('Mia'), ...referencePhotos('Leo')];
 
 const photosOf = (name: string, count: number) => Array(count).fill({ faces: [name] });
-const button = (within: Page | Locator, name: string) =>
-    within.getByRole('button', { name, exact: true });
 const getPositions = async (cards: Locator) => Promise.all((await cards.all()).map(centreOf));
 
 async function openWith(app, photos) {
@@ -30,25 +29,25 @@ test('with no suggestions it says how to start, and who needs more photos', asyn
     await app.goTo('Suggestions');
     await expect(page.getByText(EMPTY_STATE)).toBeVisible();
     await expect(page.getByRole('button', { name: / of 3$/ })).toHaveCount(2);
-    await expect(button(page, 'Noah 0 of 3')).toBeVisible();
-    await button(page, 'Leo 2 of 3').tap();
+    await expect(getButton(page, 'Noah 0 of 3')).toBeVisible();
+    await getButton(page, 'Leo 2 of 3').tap();
     await expect(page.getByRole('button', { name: /^Reference face/ })).toHaveCount(2);
 });
 
 test('she rejects one, accepts the rest for that child, and undoes it', async ({ app, page }) => {
     const { childIds } = await openWith(app, [{ faces: ['Mia', 'Leo'] }, ...photosOf('Mia', 2)]);
     const cards = suggestionCards(page, 'Mia');
-    await button(cards.nth(1), 'Reject').tap();
+    await getButton(cards.nth(1), 'Reject').tap();
     await expect(cards.nth(1)).toContainText('Rejected');
     const before = await app.entries();
 
-    await button(page, 'Accept all for Mia').tap();
+    await getButton(page, 'Accept all for Mia').tap();
     await expect(cards).toContainText(['Accepted', 'Rejected', 'Accepted']);
     await expect(page.getByText('2 photos tagged with Mia')).toBeVisible();
-    await expect(button(suggestionCards(page, 'Leo'), 'Accept')).toBeEnabled();
+    await expect(getButton(suggestionCards(page, 'Leo'), 'Accept')).toBeEnabled();
 
-    await button(page, 'Undo').tap();
-    await expect(button(cards, 'Accept')).toHaveCount(2);
+    await getButton(page, 'Undo').tap();
+    await expect(getButton(cards, 'Accept')).toHaveCount(2);
     expect(await app.entries()).toEqual(before);
 
     await app.restart();
@@ -57,31 +56,31 @@ test('she rejects one, accepts the rest for that child, and undoes it', async ({
 
 test('Reject can be undone, and Undo goes after a few seconds', async ({ app, page }) => {
     await openWith(app, photosOf('Mia', 1));
-    await button(page, 'Reject').tap();
-    await button(page, 'Undo').tap();
-    await button(page, 'Accept').tap();
-    await expect(button(page, 'Undo')).toBeVisible();
+    await getButton(page, 'Reject').tap();
+    await getButton(page, 'Undo').tap();
+    await getButton(page, 'Accept').tap();
+    await expect(getButton(page, 'Undo')).toBeVisible();
     await expect(page.getByText(EMPTY_STATE)).toBeVisible();
-    await expect(button(page, 'Undo')).toBeHidden();
+    await expect(getButton(page, 'Undo')).toBeHidden();
     expect(await app.entries('untagged')).toEqual([]);
 });
 
 test('the badge counts the suggestions that are still pending', async ({ app, page }) => {
     await app.open({ photos: [{ faces: ['Mia', 'Leo'] }, ...photosOf('Mia', 2), ...REFERENCES] });
-    await button(page, 'Library').tap();
-    await button(page, 'Suggestions, 4 to review').tap();
-    await button(suggestionCards(page, 'Leo'), 'Accept').tap();
-    await button(suggestionCards(page, 'Mia').last(), 'Reject').tap();
-    await button(page, 'Back').tap();
-    await expect(button(page, 'Suggestions, 2 to review')).toBeVisible();
+    await getButton(page, 'Library').tap();
+    await getButton(page, 'Suggestions, 4 to review').tap();
+    await getButton(suggestionCards(page, 'Leo'), 'Accept').tap();
+    await getButton(suggestionCards(page, 'Mia').last(), 'Reject').tap();
+    await getButton(page, 'Back').tap();
+    await expect(getButton(page, 'Suggestions, 2 to review')).toBeVisible();
 });
 
 test('a double tap decides one card, and moves none', async ({ app, page, touch }) => {
     await openWith(app, photosOf('Mia', 3));
     const cards = suggestionCards(page);
-    await button(cards.first(), 'Accept').tap({ trial: true });
+    await getButton(cards.first(), 'Accept').tap({ trial: true });
     const positions = await getPositions(cards);
-    const finger = await centreOf(button(cards.first(), 'Accept'));
+    const finger = await centreOf(getButton(cards.first(), 'Accept'));
     await touch.tap(finger);
     await touch.tap(finger);
     await expect(cards.first()).toContainText('Accepted');
@@ -97,7 +96,7 @@ test('suggestions that come and go in the background move no card', async ({ app
         { faces: ['Leo'] },
     ]);
     const cards = suggestionCards(page);
-    await button(page, 'Accept all for Mia').tap({ trial: true });
+    await getButton(page, 'Accept all for Mia').tap({ trial: true });
     const positions = await getPositions(cards);
 
     // One photo of Mia loses its only tag, and Leo loses a reference.
@@ -109,27 +108,27 @@ test('suggestions that come and go in the background move no card', async ({ app
             ]),
         [childIds.Omar, photoIds.at(-1)]
     );
-    await expect(button(page, 'Show 1 new suggestion')).toBeVisible();
+    await expect(getButton(page, 'Show 1 new suggestion')).toBeVisible();
     await expect(suggestionCards(page, 'Leo')).toContainText('No longer suggested');
     expect(await getPositions(cards)).toEqual(positions);
 
-    await button(page, 'Accept all for Mia').tap();
+    await getButton(page, 'Accept all for Mia').tap();
     await expect(page.getByText('1 photo tagged with Mia')).toBeVisible();
-    await button(page, 'Show 1 new suggestion').tap();
+    await getButton(page, 'Show 1 new suggestion').tap();
     await expect(cards).toHaveCount(1);
-    await expect(button(suggestionCards(page, 'Mia'), 'Accept')).toBeEnabled();
+    await expect(getButton(suggestionCards(page, 'Mia'), 'Accept')).toBeEnabled();
 });
 
 test('an Accept that removes the last row moves no card', async ({ app, page, touch }) => {
     await openWith(app, [...photosOf('Mia', 6), { faces: ['Mia', 'Leo'] }]);
-    await button(suggestionCards(page, 'Leo'), 'Accept').tap();
+    await getButton(suggestionCards(page, 'Leo'), 'Accept').tap();
     const lastRow = page.getByRole('button', { name: '1 photo has more faces than tags' });
     const lastCard = suggestionCards(page, 'Mia').nth(6);
     await lastCard.waitFor();
     await lastRow.scrollIntoViewIfNeeded();
     const position = await centreOf(lastCard);
 
-    await touch.tap(await centreOf(button(lastCard, 'Accept')));
+    await touch.tap(await centreOf(getButton(lastCard, 'Accept')));
     await expect(lastRow).toBeHidden();
     expect(await centreOf(lastCard)).toEqual(position);
 });
@@ -139,8 +138,8 @@ test('Undo cannot revert the previous decision while the next is being saved', a
     page,
 }) => {
     await openWith(app, [...photosOf('Mia', 2), ...photosOf('Leo', 1)]);
-    await button(suggestionCards(page, 'Leo'), 'Reject').tap();
-    await expect(button(page, 'Undo')).toBeEnabled();
+    await getButton(suggestionCards(page, 'Leo'), 'Reject').tap();
+    await expect(getButton(page, 'Undo')).toBeEnabled();
     const blockedWrites = await page.evaluateHandle(() => {
         const { catalog } = window.cubbyroll;
         const { update } = catalog;
@@ -148,32 +147,32 @@ test('Undo cannot revert the previous decision while the next is being saved', a
         catalog.update = (...args) => promise.then(() => update(...args));
         return { release: resolve };
     });
-    await button(page, 'Accept all for Mia').tap();
-    await expect(button(page, 'Undo')).toBeDisabled();
+    await getButton(page, 'Accept all for Mia').tap();
+    await expect(getButton(page, 'Undo')).toBeDisabled();
 
     await blockedWrites.evaluate(({ release }) => release());
-    await button(page, 'Undo').tap();
-    await expect(button(suggestionCards(page, 'Mia'), 'Accept')).toHaveCount(2);
+    await getButton(page, 'Undo').tap();
+    await expect(getButton(suggestionCards(page, 'Mia'), 'Accept')).toHaveCount(2);
     await expect(suggestionCards(page, 'Leo')).toContainText('Rejected');
 });
 
 test('a long group is folded, and its heading stays in reach', async ({ app, page, touch }) => {
     await openWith(app, photosOf('Mia', 22));
-    const showMore = button(page, 'Show more for Mia');
+    const showMore = getButton(page, 'Show more for Mia');
     await expect(async () => {
         await touch.drag({ x: 60, y: 700 }, { x: 60, y: 200 });
         await expect(showMore).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
     await showMore.tap();
     await expect(showMore).toBeHidden();
-    await expect(button(page, 'Accept all for Mia')).toBeInViewport();
-    await button(page, 'Accept all for Mia').tap();
+    await expect(getButton(page, 'Accept all for Mia')).toBeInViewport();
+    await getButton(page, 'Accept all for Mia').tap();
     await expect(page.getByText('22 photos tagged with Mia')).toBeVisible();
 });
 
 test('the crop opens the whole photo with that face marked', async ({ app, page }) => {
     await openWith(app, [{ faces: ['Omar', 'Noah', 'Mia'], landscape: true }]);
-    await button(page, 'Show the whole photo').tap();
+    await getButton(page, 'Show the whole photo').tap();
     const dialog = page.getByRole('dialog', { name: 'Is this Mia?' });
     const photo = await dialog.getByRole('img', { name: /face marked/ }).boundingBox();
     const mark = await centreOf(dialog.getByTestId('face-frame'));
@@ -182,14 +181,14 @@ test('the crop opens the whole photo with that face marked', async ({ app, page 
     expect((mark.x - photo.x) / photo.width).toBeCloseTo(box.x + box.w / 2);
     expect((mark.y - photo.y) / photo.height).toBeCloseTo(box.y + box.h / 2);
 
-    await button(dialog, 'Accept').tap();
+    await getButton(dialog, 'Accept').tap();
     await expect(dialog).toBeHidden();
     await expect(suggestionCards(page)).toContainText('Accepted');
 });
 
 test('the last row leads to the children whom matching missed', async ({ app, page }) => {
     const { photoIds } = await openWith(app, [{ faces: ['Mia', 'Omar'] }]);
-    await button(page, 'Accept').tap();
+    await getButton(page, 'Accept').tap();
     await page.getByRole('button', { name: '1 photo has more faces than tags' }).tap();
     await expect(photoCell(page, photoIds[0])).toBeVisible();
 });
@@ -197,10 +196,10 @@ test('the last row leads to the children whom matching missed', async ({ app, pa
 test('an Accept that cannot be saved says so and leaves the card open', async ({ app, page }) => {
     await openWith(app, photosOf('Mia', 1));
     await app.setSwitches({ fullStorage: true });
-    await button(page, 'Accept').tap();
+    await getButton(page, 'Accept').tap();
     await expect(page.getByText('Not saved – storage full')).toBeVisible();
-    await expect(button(page, 'Accept')).toBeEnabled();
-    await expect(button(page, 'Undo')).toBeHidden();
+    await expect(getButton(page, 'Accept')).toBeEnabled();
+    await expect(getButton(page, 'Undo')).toBeHidden();
 });
 
 test('removing a reference keeps its tag and withdraws what rested on it', async ({
@@ -212,7 +211,7 @@ test('removing a reference keeps its tag and withdraws what rested on it', async
     await app.goTo('Child', { childId: childIds.Mia });
     await expect(references).toHaveCount(3);
     await references.first().tap();
-    await button(page, 'Remove reference').tap();
+    await getButton(page, 'Remove reference').tap();
     await expect(page.getByText('2 of 3')).toBeVisible();
     await expect.poll(() => app.entries(`suggested:${childIds.Mia}`)).toEqual([]);
 

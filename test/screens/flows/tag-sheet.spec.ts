@@ -6,11 +6,11 @@ import {
     selectionToolbar,
     selectPhotos,
 } from '../common/library';
+import { getButton } from '../common/locators';
 import {
     addChild,
     CLASS_OF_24,
     getAddChildField,
-    getButton,
     getTagCheckbox,
     getTagSheet,
     readTagNames,

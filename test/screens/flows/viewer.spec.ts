@@ -1,8 +1,9 @@
 import { REACH } from '@/lib/viewer/utils/page-window';
 import { expect, test } from '../common/fixtures';
 import { filterChip, photoCell } from '../common/library';
+import { getButton } from '../common/locators';
 import { hashesOfOriginals, losePhotoFile, readOutbox } from '../common/outgoing';
-import { getButton, getTagCheckbox, saveTagSheet, waitForSheet } from '../common/tagging';
+import { getTagCheckbox, saveTagSheet, waitForSheet } from '../common/tagging';
 import {
     dragPhotoDown,
     expectCurrentPhoto,

@@ -1,9 +1,10 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useI18n } from '@/hooks/use-i18n';
 import { useSaveAttempt } from '@/hooks/use-save-attempt';
 import { useTrack } from '@/lib/analytics/hooks/use-track';
+import { countChildrenLosingSuggestions } from '../utils/deletion-impact';
 
 interface Props {
     photoIds: readonly string[];
@@ -19,6 +20,13 @@ export function DeletePhotosDialog({ photoIds, onClose, onDeleted }: Props) {
     // A dialog leaves the screen one render late, which is time enough for a second tap.
     const isConfirmed = useRef(false);
     const count = photoIds.length;
+    const [affectedChildCount] = useState(() => countChildrenLosingSuggestions(catalog, photoIds));
+    const paragraphs = [t('photoActions.confirmDelete.message')];
+    if (affectedChildCount > 0) {
+        paragraphs.push(
+            t('photoActions.confirmDelete.suggestionsStop', { count: affectedChildCount })
+        );
+    }
 
     async function confirm() {
         if (isConfirmed.current) return;
@@ -33,7 +41,7 @@ export function DeletePhotosDialog({ photoIds, onClose, onDeleted }: Props) {
         <ConfirmDialog
             destructive
             title={t('photoActions.confirmDelete.title', { count })}
-            message={t('photoActions.confirmDelete.message')}
+            message={paragraphs.join('\n\n')}
             confirmLabel={t('common.delete')}
             onConfirm={confirm}
             onCancel={onClose}

@@ -97,7 +97,7 @@ export const SCREEN_STATES = [
     },
     {
         name: 'Delete dialog',
-        options: { photos: 1 },
+        options: { photos: referencePhotos('Mia') },
         navigate: runSelectionAction('common.delete'),
         getReadyElement: getDialog,
     },

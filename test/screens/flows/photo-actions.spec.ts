@@ -1,6 +1,7 @@
 import { expect, test } from '../common/fixtures';
 import { actOnSelection, expectSelected, selectionToolbar, selectPhotos } from '../common/library';
 import { hashesOfOriginals, readOutbox } from '../common/outgoing';
+import { referencePhotos } from '../common/seeds';
 
 /** Timed in the page, so that a busy machine cannot stretch it into two separate taps. */
 const doubleTap = (button) =>
@@ -51,4 +52,18 @@ test('Delete asks first and says that there is no trash; Cancel keeps the select
     await question.getByRole('button', { name: 'Delete' }).tap();
     await expect(selectionToolbar(page)).toBeHidden();
     await expect.poll(() => app.entries()).toMatchObject([{ photo: { id: photoIds[2] } }]);
+});
+
+test('Delete warns when a child would be left with too few reference faces', async ({
+    page,
+    app,
+    touch,
+}) => {
+    const { photoIds } = await app.open({ photos: referencePhotos('Mia') });
+    await app.goTo('Library');
+    await selectPhotos(page, touch, photoIds.slice(0, 1));
+
+    await actOnSelection(page, 'Delete');
+
+    await expect(page.getByRole('alertdialog')).toContainText('Suggestions for 1 child will stop');
 });

@@ -1,6 +1,6 @@
 import type { AnalyzedFace } from '@/lib/catalog/catalog';
 import type { Box } from '@/lib/catalog/records';
-import { EMBEDDING_LENGTH } from '@/lib/faces/steps/calibrate';
+import { EMBEDDING_LENGTH } from '@/lib/catalog/records';
 import type { Drawing } from './sample-class/draw-photo';
 import { saveAsJpeg } from './sample-class/save-as-jpeg';
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const EMBEDDING_LENGTH = 128;
+
 const id = z.string().min(1);
 const instant = z.iso.datetime({ offset: true });
 const fraction = z.number().min(0).max(1);

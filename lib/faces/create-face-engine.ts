@@ -1,10 +1,11 @@
 import type { AnalyzedFace } from '@/lib/catalog/catalog';
 import type { Box } from '@/lib/catalog/records';
+import type { Size } from '@/utils/geometry';
 import { createTimeSlicer } from '@/utils/time-slicer';
 import fitted from './calibration.json';
 import type { FaceEngine } from './face-engine';
 import { type FaceModels, findFaces, loadFaceModels } from './find-faces';
-import { clampRegion, clampSquare, getEnclosingSquare, type Region, type Size } from './geometry';
+import { clampRegion, clampSquare, getEnclosingSquare, type Region } from './geometry';
 import { type Bitmap, saveRegion, withBitmap } from './images/bitmap';
 import type { ImageOperations } from './images/image-operations';
 import type { ModelRunner } from './model-runner';

@@ -1,8 +1,6 @@
 import { clamp } from '@/utils/clamp';
 import type { Point, Size } from '@/utils/geometry';
 
-export type { Point, Size };
-
 /** In pixels, where the top left pixel spans 0 to 1. */
 export interface Region extends Point, Size {}
 

@@ -1,4 +1,5 @@
-import type { Point, Region } from './geometry';
+import type { Point } from '@/utils/geometry';
+import type { Region } from './geometry';
 
 /** A 2D similarity transform: (x, y) maps to (a·x − b·y + dx, b·x + a·y + dy). */
 export interface Transform {

@@ -1,6 +1,6 @@
 import { type FoundFace, findFaces, loadFaceModels } from '@/lib/faces/find-faces';
-import type { Size } from '@/lib/faces/geometry';
 import { withBitmap } from '@/lib/faces/images/bitmap';
+import type { Size } from '@/utils/geometry';
 import { createTimeSlicer } from '@/utils/time-slicer';
 import type { PersonFeatures } from './fit-calibration';
 import { nodeImageOperations } from './node-image-operations';

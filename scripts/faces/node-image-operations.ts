@@ -3,10 +3,10 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
-import type { Size } from '@/lib/faces/geometry';
 import { type Bitmap, JPEG_QUALITY } from '@/lib/faces/images/bitmap';
 import { createImageOperations } from '@/lib/faces/images/image-operations';
 import { describePixels } from '@/lib/faces/images/pixels';
+import type { Size } from '@/utils/geometry';
 
 // Single-threaded and uncached, so that benchmarks measure one core and no retained images.
 sharp.concurrency(1);

@@ -1,7 +1,8 @@
-import type { Region, Size } from '@/lib/faces/geometry';
+import type { Region } from '@/lib/faces/geometry';
 import type { Bitmap } from '@/lib/faces/images/bitmap';
 import { describePixels } from '@/lib/faces/images/pixels';
 import type { Model, ModelName } from '@/lib/faces/model-runner';
+import type { Size } from '@/utils/geometry';
 
 /** The full frame, then the four tiles of a 4:3 photo. */
 const DETECTOR_RUNS_PER_PHOTO = 5;

@@ -1,4 +1,5 @@
-import type { Region, Size } from '../geometry';
+import type { Size } from '@/utils/geometry';
+import type { Region } from '../geometry';
 import type { Pixels } from './pixels';
 
 /** Of thumbnails and face crops, from 0 to 1. */

@@ -1,4 +1,4 @@
-import type { Point, Size } from '../geometry';
+import type { Point, Size } from '@/utils/geometry';
 import type { Pixels } from './pixels';
 
 /** All three models take red, green and blue, each from −1 to 1. */

@@ -1,4 +1,4 @@
-import type { Size } from '../geometry';
+import type { Size } from '@/utils/geometry';
 
 /** Rows of bytes with no padding, from the top. */
 export interface Pixels extends Size {

@@ -1,4 +1,4 @@
-import type { Size } from '../geometry';
+import type { Size } from '@/utils/geometry';
 
 /**
  * Successive sizes ending with `to`, each at least half the previous one. Android resizes with a

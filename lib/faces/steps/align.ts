@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import type { Point } from '@/utils/geometry';
 import type { Bitmap } from '../images/bitmap';
 import type { YieldControl } from '../images/model-input';
 import { readPatch, samplePatch } from '../images/patch';

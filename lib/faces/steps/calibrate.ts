@@ -1,6 +1,6 @@
+import { EMBEDDING_LENGTH } from '@/lib/catalog/records';
 import { FEATURE_LENGTH } from './embed';
 
-export const EMBEDDING_LENGTH = 128;
 /** An upper bound on the effective rank of the embedder's 192 features. */
 export const PROJECTED_DIMENSIONS = 64;
 

@@ -1,11 +1,10 @@
+import type { Point, Size } from '@/utils/geometry';
 import {
     getArea,
     getFullRegion,
     getIntersectionArea,
     getLongSide,
-    type Point,
     type Region,
-    type Size,
     scaleSize,
 } from '../geometry';
 import { type Bitmap, readRegion, withBitmap } from '../images/bitmap';

@@ -14,6 +14,12 @@
     background-image: linear-gradient(white, white);
 }
 
+/* Unlike a native view, an `overflow: hidden` element scrolls on focus, which would offset a sheet. */
+.phone [style*="overflow: hidden"]:has([role="dialog"]) {
+    /* biome-ignore lint/complexity/noImportantStyles: overrides the sheet library's inline style */
+    overflow: clip !important;
+}
+
 .phone-screen {
     position: absolute;
     inset: 0;

@@ -23,11 +23,11 @@ export function nth<Item>(items: readonly Item[], index: number): Item {
 export const paint = (index: number) => nth(PAINTS, index * 3);
 
 export function toSvg(width: number, height: number, art: Art): string {
-    return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${markup(art)}</svg>`;
+    return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${serializeArt(art)}</svg>`;
 }
 
-function markup(art: Art): string {
-    return typeof art === 'object' ? art.map(markup).join('') : art || '';
+function serializeArt(art: Art): string {
+    return typeof art === 'object' ? art.map(serializeArt).join('') : art || '';
 }
 
 export function times(count: number, draw: (index: number) => Art): Art {
@@ -50,16 +50,16 @@ export const box = (x: number, y: number, width: number, height: number, fill: s
 
 /** `turn` is in degrees, clockwise. */
 export function place({ x = 0, y = 0, scale = 1, turn = 0 }, ...art: Art[]): string {
-    return `<g transform="translate(${x} ${y}) rotate(${turn}) scale(${scale})">${markup(art)}</g>`;
+    return `<g transform="translate(${x} ${y}) rotate(${turn}) scale(${scale})">${serializeArt(art)}</g>`;
 }
 
-export const flipped = (...art: Art[]) => `<g transform="scale(-1 1)">${markup(art)}</g>`;
+export const flipped = (...art: Art[]) => `<g transform="scale(-1 1)">${serializeArt(art)}</g>`;
 
 export const bothSides = (...art: Art[]): Art => [art, flipped(art)];
 
 /** One `id` must always name the same path. */
 export function clipped(id: string, path: string, ...art: Art[]): string {
-    return `<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">${markup(art)}</g>`;
+    return `<clipPath id="${id}"><path d="${path}"/></clipPath><g clip-path="url(#${id})">${serializeArt(art)}</g>`;
 }
 
 /** An oval that fades out from its centre. `colour` is `#RRGGBB` or `#RRGGBBAA`. */

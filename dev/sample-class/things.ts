@@ -50,10 +50,10 @@ export const rainbow = (hue: number): Art =>
 export const picture = (hue: number): Art => [
     shape('M-72 -62H72L88 22H-88Z', '#FFFFFF'),
     place({ y: 4, scale: 0.95 }, rainbow(hue)),
-    place({ x: 112, y: -8 }, cup(paint(hue + 4), lighter(paint(hue + 4), 0.4))),
+    place({ x: 112, y: -8 }, drawCup(paint(hue + 4), lighter(paint(hue + 4), 0.4))),
 ];
 
-const cup = (colour: string, drink = '#FFFFFF'): Art => [
+const drawCup = (colour: string, drink = '#FFFFFF'): Art => [
     shape('M-21 -46H21L17 -4Q0 4 -17 -4Z', colour),
     oval(0, -46, 21, 7, darker(colour, 0.15)),
     oval(0, -45, 17, 5, drink),
@@ -105,5 +105,5 @@ export const snackPlate = (hue: number): Art => [
     times(5, (grape) =>
         dot(20 + (grape % 3) * 12, -12 - Math.floor(grape / 3) * 11, 8, PAINT.purple)
     ),
-    place({ x: 104, y: -16 }, cup(paint(hue))),
+    place({ x: 104, y: -16 }, drawCup(paint(hue))),
 ];

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { layOutCamera, TOP_BAR_HEIGHT } from '../utils/camera-layout';
 import { exposureLabel, zoomLabel } from '../utils/labels';
-import { biasFor, exposureRangeOf, nextZoomStop } from '../utils/ranges';
+import { convertExposureToBias, exposureRangeOf, nextZoomStop } from '../utils/ranges';
 
 const exposures = fc.double({ min: -2, max: 2, noNaN: true });
 const biasRanges = fc.record({
@@ -28,19 +28,19 @@ test.each([
     [-2, 'steps', -12],
     [-0.01, 'steps', 0],
 ])('%d EV on a camera with 12 %s to each side is a bias of %d', (exposure, unit, bias) => {
-    expect(biasFor(exposure, { min: -12, max: 12, unit })).toBe(bias);
+    expect(convertExposureToBias(exposure, { min: -12, max: 12, unit })).toBe(bias);
 });
 
 test('a bias is one that the camera takes, and never falls as the slider rises', () => {
     fc.assert(
         fc.property(exposures, exposures, biasRanges, (one, other, range) => {
-            const lower = biasFor(Math.min(one, other), range);
-            const higher = biasFor(Math.max(one, other), range);
+            const lower = convertExposureToBias(Math.min(one, other), range);
+            const higher = convertExposureToBias(Math.max(one, other), range);
             expect(lower).toBeGreaterThanOrEqual(range.min);
             expect(higher).toBeGreaterThanOrEqual(lower);
             expect(higher).toBeLessThanOrEqual(range.max);
             expect(range.unit === 'ev' || Number.isInteger(lower)).toBe(true);
-            expect(biasFor(0, range)).toBe(0);
+            expect(convertExposureToBias(0, range)).toBe(0);
         })
     );
 });

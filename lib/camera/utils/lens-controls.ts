@@ -3,7 +3,7 @@ import type { Point } from '@/utils/geometry';
 import type { Lens } from '../camera';
 import type { CameraStore } from '../stores/camera-store';
 import { createLatestSender } from './latest-sender';
-import { biasFor, exposureRangeOf } from './ranges';
+import { convertExposureToBias, exposureRangeOf } from './ranges';
 
 const FOCUS_SQUARE_MS = 1500;
 
@@ -25,7 +25,7 @@ export function createLensControls(store: CameraStore) {
         const { min, max } = store.getState().exposureRange;
         const exposure = clamp(ev, min, max);
         store.setState({ exposure });
-        link?.bias.send(biasFor(exposure, link.lens.biasRange));
+        link?.bias.send(convertExposureToBias(exposure, link.lens.biasRange));
     }
 
     function focusAt(point: Point) {

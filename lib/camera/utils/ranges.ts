@@ -25,7 +25,7 @@ export function exposureRangeOf({ min, max, unit }: BiasRange): Range {
  * The slider's value in the camera's unit. Steps have no known size, so the slider's ends stand for
  * the last step to either side: true EV only where the camera reaches ±2 EV.
  */
-export function biasFor(exposure: number, { min, max, unit }: BiasRange): number {
+export function convertExposureToBias(exposure: number, { min, max, unit }: BiasRange): number {
     if (unit === 'ev') return clamp(exposure, min, max);
     const lastStep = exposure < 0 ? min : max;
     return clamp(Math.round((Math.abs(exposure) / EXPOSURE_LIMIT) * lastStep) + 0, min, max);

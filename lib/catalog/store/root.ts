@@ -34,7 +34,7 @@ export class Root {
     );
 
     /** Also retries the backup exclusion, which fails at a first launch on a full disk. */
-    async makeSubfolder(uri: string): Promise<void> {
+    async createSubdirectory(uri: string): Promise<void> {
         await this.files.makeFolder(uri);
         await succeeds(this.excludeFromBackup());
     }

@@ -134,7 +134,7 @@ export class Roster {
     }
 
     private async save(child: Child, file: RecordFile) {
-        await this.root.makeSubfolder(this.folder);
+        await this.root.createSubdirectory(this.folder);
         await file.write(JSON.stringify(child));
         this.admit(child, file);
     }

@@ -22,7 +22,7 @@ export async function addPhoto(store: Store, capture: Capture): Promise<PhotoEnt
             const rank = folder.entries.filter(({ photo }) => photo.takenAt === takenAt).length;
             const name = photoName(identity, rank);
             const entry = newEntry({ ...identity, ...measures, fileUri: folder.path + name });
-            if (folder.entries.length === 0) await root.makeSubfolder(folder.uri);
+            if (folder.entries.length === 0) await root.createSubdirectory(folder.uri);
             await files.move(temporaryUri, folder.uri + name);
             unsavedUri = folder.uri + name;
             await folder.save(withEntry(folder.entries, entry));

@@ -36,7 +36,10 @@ export function GridRows({
     useImperativeHandle(ref, () => ({
         layout,
         visibleHeight: height - coveredHeight,
-        toGrid: ({ x, y }) => ({ x, y: y + (list.current ? viewTop(list.current, layout) : 0) }),
+        toGrid: ({ x, y }) => ({
+            x,
+            y: y + (list.current ? getViewportTop(list.current, layout) : 0),
+        }),
         async scrollToRow(rowIndex, viewY) {
             const target = { index: rowIndex, viewOffset: -viewY, animated: false };
             await list.current?.scrollToIndex(target);
@@ -85,7 +88,7 @@ export function GridRows({
 }
 
 /** The list only estimates the rows that it has not drawn, so count from one that is in view. */
-function viewTop(list: FlashListRef<GridRow>, layout: GridLayout): number {
+function getViewportTop(list: FlashListRef<GridRow>, layout: GridLayout): number {
     const row = Math.max(0, list.getFirstVisibleIndex());
     const drift = (list.getLayout(row)?.y ?? 0) - topOfRow(layout, row);
     return list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - drift;

@@ -44,21 +44,25 @@ export function createFaceEngine({ models, images }: EngineDependencies): FaceEn
         const { faceModels, calibration } = await load();
         const yieldControl = createTimeSlicer();
         const found = await findFaces(faceModels, photo, yieldControl);
+        const requests = found.map((face) => ({ ...face, crop: saveCrop(photo, face.box) }));
+        const cropResults = Promise.allSettled(requests.map(({ crop }) => crop));
         const faces: AnalyzedFace[] = [];
         try {
-            for (const { box, features, matchable } of found) {
-                const cropRegion = clampSquare(getEnclosingSquare(box, CROP_FACTOR), photo);
+            for (const { box, features, matchable, crop } of requests) {
                 faces.push({
                     box: normalizeBox(box, photo),
                     embedding: calibrateFeatures(features, calibration),
                     matchable,
-                    cropUri: await saveRegion(photo, cropRegion, CROP_SIZE),
+                    cropUri: await crop,
                 });
                 await yieldControl();
             }
             return faces;
         } catch (error) {
-            await Promise.allSettled(faces.map(({ cropUri }) => images.discard(cropUri)));
+            const savedCrops = (await cropResults).filter(
+                (result) => result.status === 'fulfilled'
+            );
+            await Promise.allSettled(savedCrops.map(({ value }) => images.discard(value)));
             throw error;
         }
     }
@@ -72,6 +76,10 @@ export function createFaceEngine({ models, images }: EngineDependencies): FaceEn
             return { faces: await withBitmap(images.open(fileUri), describeFaces) };
         },
     };
+}
+
+function saveCrop(photo: Bitmap, box: Region): Promise<string> {
+    return saveRegion(photo, clampSquare(getEnclosingSquare(box, CROP_FACTOR), photo), CROP_SIZE);
 }
 
 function normalizeBox(region: Region, photo: Size): Box {

@@ -1,8 +1,9 @@
 import type { Region } from './geometry';
 import type { Bitmap } from './images/bitmap';
 import type { YieldControl } from './images/model-input';
+import { consumePrefetched } from './images/prefetch';
 import type { Model, ModelName, ModelRunner } from './model-runner';
-import { alignFace, fitAlignment } from './steps/align';
+import { alignFace, readFacePatch } from './steps/align';
 import { confirmFaces } from './steps/confirm';
 import { detectCandidates } from './steps/detect';
 import { embedFaces, FACES_PER_RUN } from './steps/embed';
@@ -16,6 +17,10 @@ export interface FoundFace {
     /** Not yet calibrated. */
     features: Float32Array;
     matchable: boolean;
+}
+
+interface AlignedFace extends Omit<FoundFace, 'features'> {
+    aligned: Float32Array;
 }
 
 export async function loadFaceModels(runner: ModelRunner): Promise<FaceModels> {
@@ -37,17 +42,19 @@ export async function findFaces(
     located.sort((a, b) => a.box.x - b.box.x);
 
     const found: FoundFace[] = [];
-    for (let first = 0; first < located.length; first += FACES_PER_RUN) {
-        const batch = [];
-        for (const face of located.slice(first, first + FACES_PER_RUN)) {
-            const aligned = await alignFace(photo, fitAlignment(face.landmarks), yieldControl);
-            batch.push({
-                aligned: await sharpenFace(aligned, yieldControl),
-                box: face.box,
-                matchable: isMatchable(measureQuality(face.landmarks, aligned)),
-            });
+    let batch: AlignedFace[] = [];
+    await consumePrefetched(
+        located,
+        ({ landmarks }) => readFacePatch(photo, landmarks),
+        async ({ box, landmarks }, patch) => {
+            const aligned = await alignFace(patch, landmarks, yieldControl);
+            const matchable = isMatchable(measureQuality(landmarks, aligned));
+            batch.push({ box, matchable, aligned: await sharpenFace(aligned, yieldControl) });
+            if (batch.length < FACES_PER_RUN) return;
+            found.push(...(await embedFaces(embedder, batch)));
+            batch = [];
         }
-        found.push(...(await embedFaces(embedder, batch)));
-    }
+    );
+    if (batch.length > 0) found.push(...(await embedFaces(embedder, batch)));
     return found;
 }

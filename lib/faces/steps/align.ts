@@ -1,7 +1,7 @@
 import type { Point } from '@/utils/geometry';
 import type { Bitmap } from '../images/bitmap';
 import type { YieldControl } from '../images/model-input';
-import { readPatch, samplePatch } from '../images/patch';
+import { type Patch, readPatch, samplePatch } from '../images/patch';
 import { fitTransform, getScale, getTransformedBounds, type Transform } from '../transform';
 
 export const ALIGNED_SIDE = 112;
@@ -22,12 +22,13 @@ export function fitAlignment(landmarks: Landmarks): Transform {
     ]);
 }
 
-/** The embedder's input for one face. */
-export async function alignFace(photo: Bitmap, toPhoto: Transform, yieldControl: YieldControl) {
-    const patch = await readPatch(
-        photo,
-        getTransformedBounds(toPhoto, ALIGNED_SIDE),
-        OVERSAMPLING / getScale(toPhoto)
-    );
-    return samplePatch(patch, toPhoto, ALIGNED_SIDE, yieldControl);
+export function readFacePatch(photo: Bitmap, landmarks: Landmarks): Promise<Patch> {
+    const toPhoto = fitAlignment(landmarks);
+    const bounds = getTransformedBounds(toPhoto, ALIGNED_SIDE);
+    return readPatch(photo, bounds, OVERSAMPLING / getScale(toPhoto));
+}
+
+/** The embedder's input for one face, from the `patch` that `readFacePatch` returned. */
+export function alignFace(patch: Patch, landmarks: Landmarks, yieldControl: YieldControl) {
+    return samplePatch(patch, fitAlignment(landmarks), ALIGNED_SIDE, yieldControl);
 }

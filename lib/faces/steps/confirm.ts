@@ -8,6 +8,7 @@ import {
 import type { Bitmap } from '../images/bitmap';
 import { CHANNELS, type YieldControl } from '../images/model-input';
 import { type Patch, readPatch, samplePatch } from '../images/patch';
+import { consumePrefetched } from '../images/prefetch';
 import { type Model, runModel } from '../model-runner';
 import { applyTransform, createSquareTransform, getRotation } from '../transform';
 import { fitAlignment, type Landmarks } from './align';
@@ -40,19 +41,23 @@ export async function confirmFaces(
 ): Promise<LocatedFace[]> {
     const faces: LocatedFace[] = [];
     const isNew = (box: Region) => !faces.some((face) => isSameFace(face.box, box));
-    for (const { box, probability } of candidates) {
-        if (!isNew(box)) continue;
+
+    function readCandidatePatch({ box }: Candidate) {
         const factor = INPUT_SIDE / getLongSide(box);
-        const patch = await readPatch(photo, getEnclosingSquare(box, PATCH_FACTOR), factor);
+        return readPatch(photo, getEnclosingSquare(box, PATCH_FACTOR), factor);
+    }
+
+    await consumePrefetched(candidates, readCandidatePatch, async ({ box, probability }, patch) => {
+        if (!isNew(box)) return;
         const runPass = (square: Region, angle = 0) =>
             runConfirmer(confirmer, patch, square, angle, yieldControl);
         const first = await runPass(getEnclosingSquare(box, FIRST_PASS_FACTOR));
         const second = await runPass(getEnclosingSquare(first.box, 1));
-        if (probability + second.probability < MIN_PROBABILITY_SUM || !isNew(second.box)) continue;
+        if (probability + second.probability < MIN_PROBABILITY_SUM || !isNew(second.box)) return;
         const roll = getRotation(fitAlignment(second.landmarks));
         const third = await runPass(getEnclosingSquare(second.box, 1), roll);
         faces.push({ box: second.box, landmarks: third.landmarks });
-    }
+    });
     return faces;
 }
 

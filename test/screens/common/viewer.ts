@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { centreOf, type Touch } from './touch';
+import type { Touch } from './touch';
 
 /** CSS selector of the images that decode a photo's full-size file. */
 export const FULL_IMAGE_SELECTOR = 'img:not([src*=".thumb."])';
@@ -11,8 +11,14 @@ export const getCurrentPhoto = (page: Page) => page.getByRole('img', { name: /^P
 /** Waits until the full-size image of `photoId` is centred horizontally in the Viewer. */
 export async function expectCurrentPhoto(page: Page, photoId: string) {
     const image = getCurrentPhoto(page).locator(`${FULL_IMAGE_SELECTOR}[src*="${photoId}"]`);
+    // Measured in one step, because a new page window remounts the image.
+    const getCentreX = () =>
+        image.evaluate((element) => {
+            const { left, width } = element.getBoundingClientRect();
+            return left + width / 2;
+        });
     await expect
-        .poll(async () => (await centreOf(image)).x, { intervals: [50] })
+        .poll(getCentreX, { intervals: [50] })
         .toBeCloseTo(page.viewportSize().width / 2, 1);
 }
 

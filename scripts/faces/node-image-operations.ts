@@ -8,7 +8,7 @@ import { createImageOperations } from '@/lib/faces/images/image-operations';
 import { describePixels } from '@/lib/faces/images/pixels';
 import type { Size } from '@/utils/geometry';
 
-// Single-threaded and uncached, so that benchmarks measure one core and no retained images.
+// One thread per operation, and no cache, so that benchmarks retain no images.
 sharp.concurrency(1);
 sharp.cache(false);
 

@@ -11,10 +11,7 @@ export const getTagCheckbox = (page: Page, name: string) =>
 
 export const getAddChildField = (page: Page) => page.getByRole('textbox', { name: 'Add child' });
 
-/**
- * Waits for the end of the opening animation. An earlier `tap` would make Playwright scroll the
- * sheet's `overflow: hidden` container, which touch input cannot do.
- */
+/** Waits until the sheet has finished opening and accepts taps. */
 export async function waitForSheet(page: Page) {
     const sheet = page.getByRole('dialog');
     await expect(sheet).toBeInViewport({ ratio: 0.99 });

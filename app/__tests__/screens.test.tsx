@@ -7,11 +7,6 @@ import { closeClassrooms, openClassroom } from '@/test/fakes/classroom';
 import { findHostElements, pressButton, renderApp } from '@/test/phone/render-app';
 import { palettes } from '@/theme/colors';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-localization', () => ({
-    useLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.' }],
-    useCalendars: () => [{ uses24hourClock: false }],
-}));
 jest.useFakeTimers({ advanceTimers: true });
 
 /** Mia has 3 reference faces, 1 pending suggestion and 1 partly tagged photo. */

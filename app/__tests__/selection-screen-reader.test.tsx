@@ -3,11 +3,6 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import { closeClassrooms, openClassroom } from '@/test/fakes/classroom';
 import { pressButton, renderApp } from '@/test/phone/render-app';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-localization', () => ({
-    useLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.' }],
-    useCalendars: () => [{ uses24hourClock: false }],
-}));
 jest.useFakeTimers({ advanceTimers: true });
 
 const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');

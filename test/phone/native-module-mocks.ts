@@ -4,6 +4,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+    useLocales: () => [{ languageTag: 'en-US', decimalSeparator: '.' }],
+    useCalendars: () => [{ uses24hourClock: false }],
+}));
+
 // The test renderer computes no layout, and FlashList renders no item in a zero-height viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     const viewport = { x: 0, y: 0, width: 390, height: 844 };

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import type { AppDriver } from './app-driver';
 import { actOnSelection, selectPhotos } from './library';
+import { addChild, getTagCheckbox, saveTagSheet } from './tagging';
 import type { Touch } from './touch';
 
 /** The real models load and run on whatever else the machine is doing. */
@@ -24,10 +25,7 @@ export const untilAnalysed = (app: AppDriver) =>
 export async function tagAsNewChild(page: Page, touch: Touch, photoIds: string[], name: string) {
     await selectPhotos(page, touch, photoIds);
     await actOnSelection(page, 'Tag');
-    const sheet = page.getByRole('dialog');
-    await sheet.getByRole('textbox', { name: 'Add child' }).fill(name);
-    await sheet.getByRole('button', { name: 'Add', exact: true }).tap();
-    await sheet.getByRole('checkbox', { name, checked: true }).waitFor();
-    await sheet.getByRole('button', { name: 'Save' }).tap();
-    await sheet.waitFor({ state: 'hidden' });
+    await addChild(page, name);
+    await expect(getTagCheckbox(page, name)).toBeChecked();
+    await saveTagSheet(page);
 }

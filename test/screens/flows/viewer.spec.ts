@@ -1,5 +1,6 @@
 import { REACH } from '@/lib/viewer/utils/page-window';
 import { expect, test } from '../common/fixtures';
+import { launchWithSyntheticLibrary } from '../common/grid';
 import { filterChip, photoCell } from '../common/library';
 import { getButton } from '../common/locators';
 import { hashesOfOriginals, losePhotoFile, readOutbox } from '../common/outgoing';
@@ -27,17 +28,6 @@ async function openViewer({ page, app }, seed, index = 0) {
     await app.goTo('Viewer', { photoId: photoIds[index], filter: 'all' });
     await expectCurrentPhoto(page, photoIds[index]);
     return photoIds;
-}
-
-/** Returns the photo ids, newest first. */
-async function launchWithGeneratedLibrary({ page, app }, photoCount) {
-    await app.open();
-    await app.close();
-    await page.evaluate((count) => window.cubbyroll.writeMadeUpLibrary(count), photoCount);
-    await app.launch();
-    return page.evaluate(() =>
-        window.cubbyroll.catalog.sections('all').flatMap((section) => section.photoIds)
-    );
 }
 
 async function deleteCurrentPhoto(page) {
@@ -94,7 +84,8 @@ test.describe('paging', () => {
 
     test('swiping continues past the initial page window', async ({ page, app, touch }) => {
         test.slow();
-        const photoIds = await launchWithGeneratedLibrary({ page, app }, REACH + 2);
+        await launchWithSyntheticLibrary(page, app, REACH + 2);
+        const photoIds = await readPhotoIds(app);
         await app.goTo('Viewer', { photoId: photoIds[0], filter: 'all' });
         await expectCurrentPhoto(page, photoIds[0]);
 
@@ -110,7 +101,8 @@ test.describe('paging', () => {
         touch,
     }) => {
         test.slow();
-        const photoIds = await launchWithGeneratedLibrary({ page, app }, 200);
+        await launchWithSyntheticLibrary(page, app, 200);
+        const photoIds = await readPhotoIds(app);
         await app.goTo('Viewer', { photoId: photoIds[50], filter: 'all' });
         await expectCurrentPhoto(page, photoIds[50]);
         await swipeToPhoto(page, touch, 'older');
